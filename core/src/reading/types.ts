@@ -23,6 +23,8 @@ export interface ReadItem {
   evidence: Evidence | null;
   /** The printed spelling was repaired, by the reader or by the member. */
   corrected: boolean;
+  /** The member chose this reading. An item is open to choices while unread or corrected. */
+  chosen: boolean;
   /** Close names on offer for an unread or repaired item, best first. */
   suggestions: NamedIngredient[];
 }
@@ -48,9 +50,26 @@ export interface LabelResult {
   listIndex: number;
 }
 
+/** Offsets into the text as given; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** Where the lists lie in a text, such as the recognised text of a whole pack. */
+export interface LabelOutline {
+  /** One for each list, from its heading to its last item. Empty where no list was found. */
+  ranges: TextRange[];
+  /** The lists alone, as printed but cleanly separated. It reads the same as the whole text. */
+  tidyText: string;
+  /** Signs that the text holds only a part of the list. */
+  cutOff: { atStart: boolean; atEnd: boolean };
+}
+
 export interface LabelReader {
   /** Gives every text a result and never throws. */
   read(text: string, choices?: Choices): LabelResult;
+  outline(text: string): LabelOutline;
   /** Names for a member who is fixing a word, best first. */
   searchNames(query: string, limit: number): NamedIngredient[];
 }
