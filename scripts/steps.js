@@ -23,7 +23,7 @@ const STEPS = {
   },
   recogniser: {
     needs: ['install'],
-    inputs: ['package-lock.json', 'ocr/src', 'ocr/scripts', 'ocr/browser'],
+    inputs: ['package-lock.json', 'ocr/src', 'ocr/scripts', 'ocr/browser', 'ocr/node'],
     output: 'frontend/public/ocr',
     command: 'npx tsx ocr/scripts/pack.ts',
   },
@@ -38,7 +38,7 @@ const STEPS = {
     needs: ['sources'],
     inputs: [
       'package-lock.json',
-      ...['core/src', 'core/generated', 'ocr/src'],
+      ...['core/src', 'core/generated', 'ocr/src', 'ocr/browser'],
       ...['src', 'public', 'generated', 'modules', 'scripts', 'app.json'].map(
         (path) => `frontend/${path}`,
       ),
@@ -53,6 +53,7 @@ const STEPS = {
       'core/src',
       'core/generated',
       'ocr/src',
+      'ocr/node',
       'backend/src',
       'backend/data',
       'backend/migrations',
