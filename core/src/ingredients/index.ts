@@ -1,1 +1,3 @@
+export * from './names';
+export * from './packing';
 export * from './types';

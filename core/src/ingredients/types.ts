@@ -17,6 +17,8 @@ export interface Source {
   id: string;
   citation: string;
   url: string | null;
+  /** Only on the studies that show what ratings can and cannot tell. */
+  finding?: string;
 }
 
 /** What every member may see. Notes are premium, so they are never part of it. */
