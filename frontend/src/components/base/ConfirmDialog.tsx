@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { fixedColors, spacing } from '@/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  visible?: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { visible = true, title, cancelLabel = 'Cancel', onCancel } = props;
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <Card gap="lg" style={styles.dialog}>
+            <Column gap="sm">
+              <Text variant="heading" level={1}>
+                {title}
+              </Text>
+              <Text color="secondary">{props.message}</Text>
+            </Column>
+            {props.children}
+            <Column gap="xs">
+              <Button
+                label={props.confirmLabel}
+                variant={props.destructive ? 'danger' : 'primary'}
+                busy={props.busy}
+                onPress={props.onConfirm}
+              />
+              <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+            </Column>
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: fixedColors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: { width: '100%', maxWidth: 360 },
+});

@@ -1,0 +1,33 @@
+import { Button, Notice } from '@/components/base';
+import { EmptyState } from './EmptyState';
+
+const messageOf = (error: unknown) => (error as Error).message;
+
+interface ErrorProps {
+  error: unknown;
+  onRetry?: () => void;
+}
+
+/** Fills the place of content that could not be loaded. */
+export function ErrorState({ error, onRetry }: ErrorProps) {
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="This could not be loaded"
+      message={messageOf(error)}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+/** Sits by a form whose save failed. Shows nothing while there is no error. */
+export function ErrorNotice({ error, onRetry }: ErrorProps) {
+  if (!error) return null;
+  return (
+    <Notice tone="high" message={messageOf(error)}>
+      {onRetry && (
+        <Button compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
+      )}
+    </Notice>
+  );
+}

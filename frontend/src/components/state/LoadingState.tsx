@@ -1,0 +1,13 @@
+import { ActivityIndicator } from 'react-native';
+import { spacing, usePalette } from '@/theme';
+
+export function LoadingState({ label = 'Loading' }: { label?: string }) {
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size="large"
+      color={usePalette().link}
+      style={{ flexGrow: 1, padding: spacing.xxl }}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { Notice } from '@/components/base';
+
+/** Shows nothing while online. The message says what still works. */
+export function OfflineBanner({ message }: { message: string }) {
+  if (onlineManager.isOnline()) return null;
+  return (
+    <Notice tone="caution" icon="cloud-offline-outline" title="You are offline" message={message} />
+  );
+}

@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { AppRoutes } from './types';
+
+/** For code outside any screen. */
+export const navigationRef = createNavigationContainerRef<AppRoutes>();

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/base';
+
+export function WelcomeScreen() {
+  return <Screen title="Welcome">{null}</Screen>;
+}

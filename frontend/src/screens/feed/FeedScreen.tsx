@@ -1,0 +1,5 @@
+import { Screen } from '@/components/base';
+
+export function FeedScreen() {
+  return <Screen title="Feed">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/base';
+
+export function PaywallScreen() {
+  return <Screen title="Premium">{null}</Screen>;
+}

@@ -1,0 +1,10 @@
+import type { RouteTable } from '@/navigation/types';
+import { PaywallScreen } from './PaywallScreen';
+
+export type PremiumRoutes = {
+  Paywall: undefined;
+};
+
+export const premiumRoutes: RouteTable<PremiumRoutes> = {
+  Paywall: { screen: PaywallScreen, path: 'premium', title: 'Premium' },
+};
