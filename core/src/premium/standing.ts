@@ -1,3 +1,4 @@
+import { isPremium } from '../allowance';
 import { isRefunded, type SubscriptionRecord } from './record';
 
 export const SUBSCRIPTION_STATUSES = ['none', 'active', 'grace', 'expired'] as const;
@@ -32,9 +33,8 @@ export function statusAt(standing: Dated, now: Date): SubscriptionStatus {
   return isAhead(standing.graceEndsAt, now) ? 'grace' : 'expired';
 }
 
-export function isPremium(standing: Dated, now: Date): boolean {
-  const status = statusAt(standing, now);
-  return status === 'active' || status === 'grace';
+export function hasPremiumAt(standing: Dated, now: Date): boolean {
+  return isPremium({ status: statusAt(standing, now) });
 }
 
 /** When premium ends or ended, in epoch milliseconds, unless the store says more. */

@@ -4,7 +4,7 @@ import {
   applyEvent,
   bestStanding,
   EMPTY_RECORD,
-  isPremium,
+  hasPremiumAt,
   NO_STANDING,
   readTestReceipt,
   standingOf,
@@ -122,7 +122,7 @@ describe('properties', () => {
   });
 
   test('setting the clock back does not revive an expired status', () => {
-    expect(isPremium(standing([term()], 200), new Date(50))).toBe(false);
+    expect(hasPremiumAt(standing([term()], 200), new Date(50))).toBe(false);
   });
 });
 
