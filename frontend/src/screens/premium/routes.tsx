@@ -2,7 +2,7 @@ import type { RouteTable } from '@/navigation/types';
 import { PaywallScreen } from './PaywallScreen';
 
 export type PremiumRoutes = {
-  Paywall: undefined;
+  Paywall: { reason: 'limit' | 'note' | 'settings' };
 };
 
 export const premiumRoutes: RouteTable<PremiumRoutes> = {
