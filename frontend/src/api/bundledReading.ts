@@ -1,0 +1,2 @@
+export { bundledTable } from '@porescore/core/bundled';
+export { createLabelReader } from '@porescore/core/reading';

@@ -1,0 +1,72 @@
+import { getIngredients } from '@porescore/core/contract/ingredients';
+import type { IngredientTable } from '@porescore/core/ingredients';
+import type { LabelReader } from '@porescore/core/reading';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { bulkStorage } from '@/device/storage';
+import { call } from './client';
+import { ConnectionLost } from './errors';
+
+const KEY = 'ingredient-table';
+
+interface Downloaded {
+  /** A later release of the app ships a table of its own, which then takes over. */
+  replaces: string;
+  table: IngredientTable;
+}
+
+interface Loaded {
+  table: IngredientTable;
+  reader: LabelReader;
+}
+
+const useLoaded = create<Partial<Loaded>>(() => ({}));
+let refreshing: Promise<unknown> | undefined;
+
+/** The table and the reader are large, so they stay out of what the first screen loads. */
+const importReading = () =>
+  import('./bundledReading').catch(() => Promise.reject(new ConnectionLost()));
+
+async function load(): Promise<Loaded> {
+  const { bundledTable, createLabelReader } = await importReading();
+  const isLoaded = useLoaded.getState().table !== undefined;
+  const saved = isLoaded ? null : await bulkStorage.get<Downloaded>(KEY).catch(() => null);
+  const { table, reader } = useLoaded.getState();
+  if (table && reader) return { table, reader };
+  const newest = saved?.replaces === bundledTable.version ? saved.table : bundledTable;
+  const loaded = { table: newest, reader: createLabelReader(newest) };
+  useLoaded.setState(loaded);
+  return loaded;
+}
+
+async function download(): Promise<void> {
+  const { version } = (await load()).table;
+  const table = await call(getIngredients, {}, { headers: { 'If-None-Match': `"${version}"` } });
+  if (table.version === version) return;
+  const { bundledTable, createLabelReader } = await importReading();
+  useLoaded.setState({ table, reader: createLabelReader(table) });
+  await bulkStorage.set(KEY, { replaces: bundledTable.version, table } satisfies Downloaded);
+}
+
+/** Takes the server's table if it differs. On any failure the one in hand goes on serving. */
+export async function refreshTable(): Promise<void> {
+  await (refreshing ??= Promise.allSettled([download()]));
+  refreshing = undefined;
+}
+
+export async function loadLabelReader(): Promise<LabelReader> {
+  return (await load()).reader;
+}
+
+function useLoadedPart<Part extends keyof Loaded>(part: Part): Loaded[Part] | undefined {
+  useEffect(() => void Promise.allSettled([load()]), []);
+  return useLoaded((loaded) => loaded[part]) as Loaded[Part] | undefined;
+}
+
+export function useLabelReader(): LabelReader | undefined {
+  return useLoadedPart('reader');
+}
+
+export function useIngredientTable(): IngredientTable | undefined {
+  return useLoadedPart('table');
+}
