@@ -1,6 +1,11 @@
 import { getIngredients } from '@porescore/core/contract/ingredients';
-import type { IngredientTable } from '@porescore/core/ingredients';
-import type { LabelReader } from '@porescore/core/reading';
+import {
+  packTable,
+  unpackTable,
+  type IngredientTable,
+  type PackedTable,
+} from '@porescore/core/ingredients';
+import { createLabelReader, type LabelReader } from '@porescore/core/reading';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { bulkStorage } from '@/device/storage';
@@ -12,7 +17,7 @@ const KEY = 'ingredient-table';
 interface Downloaded {
   /** A later release of the app ships a table of its own, which then takes over. */
   replaces: string;
-  table: IngredientTable;
+  packed: PackedTable;
 }
 
 interface Loaded {
@@ -23,17 +28,18 @@ interface Loaded {
 const useLoaded = create<Partial<Loaded>>(() => ({}));
 let refreshing: Promise<unknown> | undefined;
 
-/** The table and the reader are large, so they stay out of what the first screen loads. */
-const importReading = () =>
-  import('./bundledReading').catch(() => Promise.reject(new ConnectionLost()));
+/** The table is large, so no screen waits for it to load. */
+const importTable = () =>
+  import('@porescore/core/bundled').catch(() => Promise.reject(new ConnectionLost()));
 
 async function load(): Promise<Loaded> {
-  const { bundledTable, createLabelReader } = await importReading();
+  const { bundledTable } = await importTable();
   const isLoaded = useLoaded.getState().table !== undefined;
   const saved = isLoaded ? null : await bulkStorage.get<Downloaded>(KEY).catch(() => null);
   const { table, reader } = useLoaded.getState();
   if (table && reader) return { table, reader };
-  const newest = saved?.replaces === bundledTable.version ? saved.table : bundledTable;
+  const newest =
+    saved?.replaces === bundledTable.version ? unpackTable(saved.packed) : bundledTable;
   const loaded = { table: newest, reader: createLabelReader(newest) };
   useLoaded.setState(loaded);
   return loaded;
@@ -43,9 +49,12 @@ async function download(): Promise<void> {
   const { version } = (await load()).table;
   const table = await call(getIngredients, {}, { headers: { 'If-None-Match': `"${version}"` } });
   if (table.version === version) return;
-  const { bundledTable, createLabelReader } = await importReading();
+  const { bundledTable } = await importTable();
   useLoaded.setState({ table, reader: createLabelReader(table) });
-  await bulkStorage.set(KEY, { replaces: bundledTable.version, table } satisfies Downloaded);
+  await bulkStorage.set(KEY, {
+    replaces: bundledTable.version,
+    packed: packTable(table),
+  } satisfies Downloaded);
 }
 
 /** Takes the server's table if it differs. On any failure the one in hand goes on serving. */

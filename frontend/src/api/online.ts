@@ -1,7 +1,8 @@
-import { getHealth } from '@porescore/core/contract/health';
+import { getMe } from '@porescore/core/contract/account';
 import { onlineManager, useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import { watchNetwork } from '@/device/network';
 import { isOnline, useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
 import { call } from './client';
 import { ConnectionLost, OFFLINE_MESSAGE } from './errors';
 
@@ -35,9 +36,9 @@ export function watchConnection(): () => void {
   let isProbing = false;
   const probe = setInterval(async () => {
     const { hasNetwork, isAnswering } = useConnection.getState();
-    if (!hasNetwork || isAnswering || isProbing) return;
+    if (!hasNetwork || isAnswering || isProbing || !useSession.getState().token) return;
     isProbing = true;
-    await Promise.allSettled([call(getHealth)]);
+    await Promise.allSettled([call(getMe)]);
     isProbing = false;
   }, PROBE_MS);
   const stopReporting = useConnection.subscribe((state) =>

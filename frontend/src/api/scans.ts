@@ -1,9 +1,10 @@
-import { costsScan, isPremium, scanAllowance, type Allowance } from '@porescore/core/allowance';
+import { costsScan, scanAllowance, type Allowance } from '@porescore/core/allowance';
 import type { Me } from '@porescore/core/contract/account';
 import { choicesSchema } from '@porescore/core/contract/labels';
 import { newProductSchema, type NewProduct } from '@porescore/core/contract/products';
 import type { Scan } from '@porescore/core/contract/scans';
 import type { OwnScan } from '@porescore/core/contract/shelf';
+import { hasPremiumAt } from '@porescore/core/premium';
 import type { Choices } from '@porescore/core/reading';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
@@ -27,7 +28,7 @@ export interface ScanView extends Scan {
 
 function allowanceOf(me: Me, unsentScans: string[], now: number): Allowance {
   const times = [...me.scanAllowance.countedAt, ...unsentScans].map((time) => new Date(time));
-  return scanAllowance(times, new Date(now), isPremium(me.subscription));
+  return scanAllowance(times, new Date(now), hasPremiumAt(me.subscription, new Date(now)));
 }
 
 /** Counts unsent scans, and frees old ones as time passes, with no network. */

@@ -12,7 +12,7 @@ interface Head {
 
 function split(text: string, length: number): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     // Half of a surrogate pair would not survive being stored as UTF-8.
     const cutsPair = (text.codePointAt(start + length - 1) ?? 0) > 0xffff;
     const end = start + length + (cutsPair ? 1 : 0);

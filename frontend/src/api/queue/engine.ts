@@ -162,7 +162,7 @@ export class SyncEngine {
     await this.store(() => ledger.load().then(() => false));
     let isAtLimit = false;
     try {
-      for (let entry; (entry = ledger.waiting[0]); ) {
+      for (let entry; (entry = ledger.waiting[0]);) {
         // Without its receipt, the server would refuse a scan that has been paid for.
         if (hold && costsAScan(entry)) throw hold;
         if ((await this.replay(entry)) === 'limit' && !isAtLimit) {

@@ -1,2 +1,0 @@
-export { bundledTable } from '@porescore/core/bundled';
-export { createLabelReader } from '@porescore/core/reading';
