@@ -9,6 +9,7 @@ const project = (name: string) => ({
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend/src', import.meta.url)) } },
   test: {
+    globalSetup: 'backend/test/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: ['core', 'ocr', 'backend', 'frontend'].map(project),

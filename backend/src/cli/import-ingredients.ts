@@ -1,0 +1,1 @@
+export const importIngredients: (file: string) => Promise<void> = async () => {};

@@ -1,0 +1,67 @@
+import { recognisedIds } from '@porescore/core/allowance';
+import type { NewProduct } from '@porescore/core/contract/products';
+import { productKey, searchWords } from '@porescore/core/products';
+import { and, eq, exists, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../../platform/database';
+import { notFound } from '../../platform/errors';
+import { sha256 } from '../../platform/hash';
+import type { User } from '../accounts/tables';
+import type { ScoredLabel } from '../labels/scoring';
+import { scans } from '../scans/tables';
+import { products, type ProductRow } from './tables';
+
+/** The index holds words of limited length, and nobody types more to find one. */
+const LONGEST_SEARCH_WORD = 40;
+
+export function indexedWords(text: string): string[] {
+  return searchWords(text).map((word) => [...word].slice(0, LONGEST_SEARCH_WORD).join(''));
+}
+
+export function nameColumns(brand: string | null | undefined, name: string | null | undefined) {
+  if (!name) return { brand: brand || null, name: null, key: null, searchWords: null };
+  return {
+    brand: brand || null,
+    name,
+    key: sha256(productKey(brand, name)),
+    searchWords: indexedWords(`${brand ?? ''} ${name}`),
+  };
+}
+
+/** An unnamed product is its creator's alone. A hidden one stays with those who already have it. */
+function visibleTo(db: Db, viewer: User): SQL | undefined {
+  const hasScanned = exists(
+    db.select({ id: scans.id }).from(scans).where(and(eq(scans.productId, products.id), eq(scans.userId, viewer.id))),
+  );
+  const mayOpen = viewer.role === 'moderator' ? undefined : or(not(products.hidden), hasScanned);
+  return or(eq(products.createdBy, viewer.id), and(isNotNull(products.name), mayOpen));
+}
+
+export async function requireProduct(db: Db, id: string, viewer: User): Promise<ProductRow> {
+  const [product] = await db.select().from(products).where(and(eq(products.id, id), visibleTo(db, viewer)));
+  if (!product) throw notFound('product');
+  return product;
+}
+
+/** Holds the name until the transaction ends, so that two members cannot both take it. */
+export async function findByName(db: Db, key: string | null): Promise<ProductRow | undefined> {
+  if (key === null) return undefined;
+  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  const [product] = await db.select().from(products).where(eq(products.key, key));
+  return product;
+}
+
+/** A record with the same brand and name is reused as it is, whatever its list. */
+export async function createOrReuseProduct(
+  { db, member, now }: { db: Db; member: User; now: Date },
+  { brand, name, category }: NewProduct,
+  label: ScoredLabel,
+): Promise<ProductRow> {
+  const naming = nameColumns(brand, name);
+  const existing = await findByName(db, naming.key);
+  if (existing) return existing;
+  const paidList = label.poreScore === null ? null : recognisedIds(label);
+  const product = { id: randomUUID(), ...naming, category, ...label, paidList, hidden: false, createdBy: member.id, createdAt: now };
+  await db.insert(products).values(product);
+  return product;
+}
