@@ -3,10 +3,13 @@ import { readdirSync, rmSync, mkdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { dependencies } from '../../package.json';
 
-const workers = readdirSync('backend/src', { recursive: true, encoding: 'utf8' }).filter((path) => path.endsWith('.worker.ts'));
+const workers = readdirSync('backend/src', { recursive: true, encoding: 'utf8' }).filter((path) =>
+  path.endsWith('.worker.ts'),
+);
 
 mkdirSync('dist', { recursive: true });
-for (const file of readdirSync('dist').filter((name) => name.endsWith('.js'))) rmSync(`dist/${file}`);
+for (const file of readdirSync('dist').filter((name) => name.endsWith('.js')))
+  rmSync(`dist/${file}`);
 
 await build({
   entryPoints: [

@@ -11,7 +11,10 @@ program
   .description('score ingredient lists in text files or photos')
   .argument('[files...]', 'text files, JPEG, PNG or WebP photos, or - for standard input')
   .option('--json', 'print one line of JSON a file')
-  .option('--jsonl <file>', 'score each {id, ingredients} line of a file, or of - for standard input')
+  .option(
+    '--jsonl <file>',
+    'score each {id, ingredients} line of a file, or of - for standard input',
+  )
   .action(async (files, options) => (await import('./score')).score(files, options));
 
 program

@@ -1,1 +1,4 @@
-export const score: (files: string[], options: { json?: boolean; jsonl?: string }) => Promise<void> = async () => {};
+export const score: (
+  files: string[],
+  options: { json?: boolean; jsonl?: string },
+) => Promise<void> = async () => {};

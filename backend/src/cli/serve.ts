@@ -23,10 +23,12 @@ export async function serve({ testPurchases, memory }: ServeOptions): Promise<vo
     const { http, jobs, notices } = await createApp({ database, env: process.env, testPurchases });
     try {
       const stopped = stopRequested();
-      const address = await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== 'EADDRINUSE') throw error;
-        throw new OperatorError(`Port ${settings.PORT} is in use. Set PORT to another.`);
-      });
+      const address = await http
+        .listen({ host: settings.HOST, port: settings.PORT })
+        .catch((error: NodeJS.ErrnoException) => {
+          if (error.code !== 'EADDRINUSE') throw error;
+          throw new OperatorError(`Port ${settings.PORT} is in use. Set PORT to another.`);
+        });
       jobs.start();
       for (const notice of notices) console.log(notice);
       console.log(`Pore Score is at ${address}`);

@@ -1,31 +1,33 @@
 import { refusalSchema } from '@porescore/core/contract/errors';
-import { API_PREFIX, type ParsedInput, type Route, type RouteReply } from '@porescore/core/contract/route';
+import {
+  API_PREFIX,
+  type ParsedInput,
+  type Route,
+  type RouteReply,
+} from '@porescore/core/contract/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { User } from '../domain/accounts/tables';
-import type { Db } from './database';
+import type { Context, MemberContext } from './context';
 import { databaseError } from './database/errors';
 import { Refusal, signedOut } from './errors';
 import { runMemberWrite } from './member-writes';
 import type { Services } from './services';
 import { findSignedInUser } from './sessions';
 
-export interface BaseCall {
-  /** For a signed-in write's `handle`, its transaction. Never use another handle inside it. */
-  db: Db;
-  now: Date;
+export interface BaseCall extends Context {
   request: FastifyRequest;
   reply: FastifyReply;
   /** Runs once the work is stored, such as a socket event. Not run for a repeated request. */
   afterCommit(task: () => unknown): void;
 }
 
-export interface MemberCall extends BaseCall {
-  member: User;
+export interface MemberCall extends BaseCall, MemberContext {
   token: string;
 }
 
-export type Call<R extends Route> = ParsedInput<R> & (R['access'] extends 'public' ? BaseCall : MemberCall);
+export type Call<R extends Route> = ParsedInput<R> &
+  (R['access'] extends 'public' ? BaseCall : MemberCall);
 
 export interface Steps<C, Prepared, Reply> {
   /** Slow work that must not hold a transaction: hashing, images, calls to a store. */
@@ -66,9 +68,11 @@ export class Api {
 
   route<R extends Route, Prepared = undefined>(
     route: R,
-    implementation: Steps<Call<R>, Prepared, RouteReply<R>> | ((call: Call<R>) => Promise<RouteReply<R>>),
+    implementation:
+      Steps<Call<R>, Prepared, RouteReply<R>> | ((call: Call<R>) => Promise<RouteReply<R>>),
   ): void {
-    const given = typeof implementation === 'function' ? { handle: implementation } : implementation;
+    const given =
+      typeof implementation === 'function' ? { handle: implementation } : implementation;
     const steps = given as Steps<BaseCall, unknown, unknown>;
     this.app.route({
       ...steps.options,
@@ -96,22 +100,39 @@ export class Api {
     this.signedIn.set(request, { member, token });
   }
 
-  private async run(steps: Steps<BaseCall, unknown, unknown>, request: FastifyRequest, reply: FastifyReply) {
+  private async run(
+    steps: Steps<BaseCall, unknown, unknown>,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ) {
     const { database, clock } = this.services;
     const tasks: (() => unknown)[] = [];
     const { params, query, body } = request;
     const afterCommit = (task: () => unknown) => tasks.push(task);
     const session = this.signedIn.get(request);
-    const call = { params, query, body, request, reply, afterCommit, db: database.db, now: clock(), ...session };
+    const call = {
+      params,
+      query,
+      body,
+      request,
+      reply,
+      afterCommit,
+      db: database.db,
+      now: clock(),
+      services: this.services,
+      ...session,
+    };
     const result =
       session && !['GET', 'HEAD'].includes(request.method)
-        ? await runMemberWrite({ ...call, ...session }, steps, clock)
+        ? await runMemberWrite({ ...call, ...session }, steps)
         : await steps.handle(call, await steps.prepare?.(call));
     for (const task of tasks) {
       // The write is stored, so a failure here must not look like a failed write.
       void Promise.resolve()
         .then(task)
-        .catch((error: unknown) => request.log.error({ err: databaseError(error) ?? error }, 'follow-up failed'));
+        .catch((error: unknown) =>
+          request.log.error({ err: databaseError(error) ?? error }, 'follow-up failed'),
+        );
     }
     return result;
   }

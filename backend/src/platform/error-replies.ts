@@ -31,12 +31,21 @@ function toRefusal(error: FastifyError): Refusal {
     return new Refusal(507, 'storage_full', 'The server is out of storage space. Try again later.');
   }
   if (isUnavailable(error)) {
-    return new Refusal(503, 'unavailable', 'The server cannot reach its database. Try again shortly.', { retryAfterSeconds: 2 });
+    return new Refusal(
+      503,
+      'unavailable',
+      'The server cannot reach its database. Try again shortly.',
+      { retryAfterSeconds: 2 },
+    );
   }
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function replyWithError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const { status, code, message, details } = toRefusal(error);
   if (status >= 500) request.log.error({ err: databaseError(error) ?? error }, code);
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);

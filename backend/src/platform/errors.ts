@@ -14,7 +14,12 @@ export function notFound(thing: string): Refusal {
   return new Refusal(404, 'not_found', `That ${thing} could not be found.`);
 }
 
-export function fieldRefusal(status: number, code: string, field: string, message: string): Refusal {
+export function fieldRefusal(
+  status: number,
+  code: string,
+  field: string,
+  message: string,
+): Refusal {
   return new Refusal(status, code, message, { fields: { [field]: message } });
 }
 
@@ -24,7 +29,9 @@ export function signedOut(): Refusal {
 
 export function tooManyRequests(retryAfterSeconds: number): Refusal {
   const wait = retryAfterSeconds > 60 ? `${Math.ceil(retryAfterSeconds / 60)} minutes` : 'a minute';
-  return new Refusal(429, 'rate_limited', `Too many tries. Try again in ${wait}.`, { retryAfterSeconds });
+  return new Refusal(429, 'rate_limited', `Too many tries. Try again in ${wait}.`, {
+    retryAfterSeconds,
+  });
 }
 
 /** A problem that the operator can put right: the command prints the message and no stack. */

@@ -3,8 +3,12 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@porescore/core/contract/route';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
 import { replyWithError } from './error-replies';
 import { tooManyRequests } from './errors';
 import type { Settings } from './settings';
@@ -31,8 +35,12 @@ function describeRequest(request: FastifyRequest) {
 
 export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, serializers: { req: describeRequest }, redact: ['err.detail', 'err.where', 'err.params', 'err.query'] },
-    disableRequestLogging: true,
+    logger: {
+      level: settings.LOG_LEVEL,
+      serializers: { req: describeRequest },
+      redact: ['err.detail', 'err.where', 'err.params', 'err.query'],
+    },
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE,
@@ -44,7 +52,8 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     if (request.url.startsWith(API_PREFIX)) reply.header('cache-control', 'no-store');
     // Many clients label every request as JSON, with a body or without.
     const { headers } = request;
-    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+      delete headers['content-type'];
   });
   app.addHook('preValidation', dropUnstorableText);
   app.addHook('onResponse', async (request, reply) => {

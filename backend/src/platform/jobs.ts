@@ -45,7 +45,9 @@ export class Jobs {
   async runDue(): Promise<void> {
     for (const job of this.jobs.filter(({ name }) => !this.running.has(name))) {
       const run = this.claimAndRun(job)
-        .catch((error: unknown) => this.log.error({ err: databaseError(error) ?? error, job: job.name }, 'job failed'))
+        .catch((error: unknown) =>
+          this.log.error({ err: databaseError(error) ?? error, job: job.name }, 'job failed'),
+        )
         .finally(() => this.running.delete(job.name));
       this.running.set(job.name, run);
     }
@@ -64,7 +66,11 @@ export class Jobs {
     const claimed = await this.db
       .insert(jobRuns)
       .values({ name, dueAt })
-      .onConflictDoUpdate({ target: jobRuns.name, set: { dueAt }, setWhere: lte(jobRuns.dueAt, now) })
+      .onConflictDoUpdate({
+        target: jobRuns.name,
+        set: { dueAt },
+        setWhere: lte(jobRuns.dueAt, now),
+      })
       .returning();
     if (claimed.length > 0) await run({ db: this.db, now, signal: this.stopping.signal });
   }

@@ -5,7 +5,7 @@ import type { Db } from './database';
 import { signedOut } from './errors';
 import { identifyWrite, recallReply, rememberReply } from './idempotency';
 import { spendRate, type RateLimit } from './rate-limits';
-import { MINUTE, type Clock } from './time';
+import { MINUTE } from './time';
 
 const WRITES: RateLimit = { name: 'writes', most: 3_000, windowMs: MINUTE };
 
@@ -18,10 +18,19 @@ async function lockMember(db: Db, id: string): Promise<User | undefined> {
  * A member's writes run one at a time, across servers, each in a transaction that holds their row.
  * That one lock makes the scan limit, routine positions and Idempotency-Key free of races.
  */
-export async function runMemberWrite(call: MemberCall, steps: Steps<MemberCall, unknown, unknown>, clock: Clock): Promise<unknown> {
-  const { db, request, member: { id } } = call;
+export async function runMemberWrite(
+  call: MemberCall,
+  steps: Steps<MemberCall, unknown, unknown>,
+): Promise<unknown> {
+  const {
+    db,
+    request,
+    member: { id },
+  } = call;
   await spendRate(db, WRITES, id, call.now);
-  const write = identifyWrite(request, id, () => (steps.fingerprint ? steps.fingerprint(call) : request.body));
+  const write = identifyWrite(request, id, () =>
+    steps.fingerprint ? steps.fingerprint(call) : request.body,
+  );
   const beforePreparing = write && steps.prepare && (await recallReply(db, write));
   if (beforePreparing) return beforePreparing.reply;
   const prepared = await steps.prepare?.(call);
@@ -31,7 +40,7 @@ export async function runMemberWrite(call: MemberCall, steps: Steps<MemberCall, 
     if (!member) throw signedOut();
     const first = write && (await recallReply(transaction, write));
     if (first) return first.reply;
-    const now = clock();
+    const now = call.services.clock();
     const reply = await steps.handle({ ...call, db: transaction, member, now }, prepared);
     const deletedAccount = request.method === 'DELETE' && !(await lockMember(transaction, id));
     if (write && !deletedAccount) await rememberReply(transaction, write, reply, now);

@@ -8,7 +8,10 @@ export const PAGE_SIZE = 20;
 const cursorSchema = z.tuple([z.iso.datetime().regex(/^2/), z.uuid()]);
 
 /** The condition for rows after a cursor, in a list ordered by `createdAt` and `id`, newest first. */
-export function olderThan(table: { createdAt: PgColumn; id: PgColumn }, cursor: string | undefined): SQL | undefined {
+export function olderThan(
+  table: { createdAt: PgColumn; id: PgColumn },
+  cursor: string | undefined,
+): SQL | undefined {
   if (!cursor) return undefined;
   const { data } = cursorSchema.safeParse(cursor.split('_'));
   if (!data) throw fieldRefusal(422, 'invalid_input', 'cursor', 'That cursor is not one of ours.');

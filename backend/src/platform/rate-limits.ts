@@ -17,11 +17,21 @@ const hashKey = (limit: RateLimit, subject: string) => sha256(`${limit.name}\n${
  * Counts a use and refuses past the limit. Counters are in the database so that servers share
  * them. Call it outside a transaction, or a refusal would undo the count.
  */
-export async function spendRate(db: Db, limit: RateLimit, subject: string, now: Date, cost = 1): Promise<void> {
+export async function spendRate(
+  db: Db,
+  limit: RateLimit,
+  subject: string,
+  now: Date,
+  cost = 1,
+): Promise<void> {
   const isRunning = sql`${rateCounters.expiresAt} > ${now.toISOString()}`;
   const [counter] = await db
     .insert(rateCounters)
-    .values({ keyHash: hashKey(limit, subject), count: cost, expiresAt: after(now, limit.windowMs) })
+    .values({
+      keyHash: hashKey(limit, subject),
+      count: cost,
+      expiresAt: after(now, limit.windowMs),
+    })
     .onConflictDoUpdate({
       target: rateCounters.keyHash,
       set: {

@@ -15,7 +15,11 @@ export async function startSession(db: Db, userId: string, now: Date) {
   return { token, expiresAt: expiresAt.toISOString() };
 }
 
-export async function findSignedInUser(db: Db, token: string, now: Date): Promise<User | undefined> {
+export async function findSignedInUser(
+  db: Db,
+  token: string,
+  now: Date,
+): Promise<User | undefined> {
   const [row] = await db
     .select({ user: users })
     .from(sessions)
@@ -29,5 +33,7 @@ export async function endSession(db: Db, token: string): Promise<void> {
 }
 
 export async function endSessionsOf(db: Db, userId: string, keptToken = ''): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, sha256(keptToken))));
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, sha256(keptToken))));
 }

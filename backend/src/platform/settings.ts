@@ -9,7 +9,10 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATA_DIR: z.string().default('.data'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres://…').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected postgres://…')
+    .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(30_000),
@@ -28,5 +31,7 @@ export function readSettings(env: Environment): Settings {
 }
 
 export function databaseLocation({ DATABASE_URL, DATA_DIR }: Settings): DatabaseLocation {
-  return DATABASE_URL ? { kind: 'server', url: DATABASE_URL } : { kind: 'folder', path: resolve(DATA_DIR) };
+  return DATABASE_URL
+    ? { kind: 'server', url: DATABASE_URL }
+    : { kind: 'folder', path: resolve(DATA_DIR) };
 }

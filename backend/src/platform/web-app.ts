@@ -12,10 +12,12 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     root: packageFile('dist/web'),
     preCompressed: true,
     cacheControl: false,
-    suppressWarning: true,
     setHeaders(response, path) {
       const isHashed = HASHED_FILE.test(path.slice(packageFile('dist').length));
-      response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader(
+        'cache-control',
+        isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
     },
   });
   app.setNotFoundHandler((request, reply) => {

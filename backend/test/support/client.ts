@@ -17,7 +17,12 @@ export function createClient(url: string, token?: string) {
     });
     const text = await response.text();
     const hasJson = text !== '' && response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, text, body: hasJson ? JSON.parse(text) : undefined };
+    return {
+      status: response.status,
+      headers: response.headers,
+      text,
+      body: hasJson ? JSON.parse(text) : undefined,
+    };
   }
   return {
     send,
@@ -41,7 +46,13 @@ export async function signUpMember(url: string, profile = {}) {
   if (!body?.token) throw new Error(`Sign-up failed: ${text}`);
   const client = createClient(url, body.token);
   const me = await client.patch('/me', { handle, displayName: 'Test member', ...profile });
-  return { ...client, email, token: body.token as string, id: me.body.id as string, handle: me.body.handle as string };
+  return {
+    ...client,
+    email,
+    token: body.token as string,
+    id: me.body.id as string,
+    handle: me.body.handle as string,
+  };
 }
 
 export type TestMember = Awaited<ReturnType<typeof signUpMember>>;

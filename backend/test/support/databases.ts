@@ -27,5 +27,8 @@ export async function openTestDatabase(): Promise<Database & { url?: string }> {
     return { ...database, url, close: () => database.close().then(drop) };
   }
   const path = process.env.EMPTY_DATABASE_SNAPSHOT;
-  return openDatabase({ kind: 'memory', snapshot: path ? new Blob([await readFile(path)]) : undefined });
+  return openDatabase({
+    kind: 'memory',
+    snapshot: path ? new Blob([await readFile(path)]) : undefined,
+  });
 }

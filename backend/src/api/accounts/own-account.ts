@@ -9,9 +9,10 @@ import { fieldRefusal } from '../../platform/errors';
 import { endSession } from '../../platform/sessions';
 
 export function registerOwnAccount(api: Api): void {
-  api.route(getMe, ({ db, member, now }) => describeMe(db, member, now));
+  api.route(getMe, (call) => describeMe(call, call.member));
 
-  api.route(updateMe, async ({ db, member, now, body }) => {
+  api.route(updateMe, async (call) => {
+    const { db, member, body } = call;
     const changes = { ...body, concerns: [...new Set(body.concerns ?? member.concerns)] };
     try {
       await db.update(users).set(changes).where(eq(users.id, member.id));
@@ -19,7 +20,7 @@ export function registerOwnAccount(api: Api): void {
       if (!violates(error, UNIQUE_HANDLE)) throw error;
       throw fieldRefusal(409, 'handle_taken', 'handle', 'That handle is taken. Try another.');
     }
-    return describeMe(db, { ...member, ...changes }, now);
+    return describeMe(call, { ...member, ...changes });
   });
 
   api.route(signOut, ({ db, token }) => endSession(db, token));

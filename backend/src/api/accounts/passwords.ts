@@ -12,10 +12,15 @@ import { HOUR, MINUTE } from '../../platform/time';
 const FROM_ADDRESS: RateLimit = { name: 'sign-ins from an address', most: 300, windowMs: MINUTE };
 /** Per account and address, so that a stranger's guesses do not lock the owner out. */
 const GUESSES: RateLimit = { name: 'password guesses', most: 10, windowMs: 15 * MINUTE };
-const GUESSES_FROM_ANYWHERE: RateLimit = { name: 'guesses at an account', most: 100, windowMs: HOUR };
+const GUESSES_FROM_ANYWHERE: RateLimit = {
+  name: 'guesses at an account',
+  most: 100,
+  windowMs: HOUR,
+};
 
 export function registerPasswordRoutes(api: Api): void {
-  api.route(signUp, async ({ db, now, body, request }) => {
+  api.route(signUp, async (call) => {
+    const { db, now, body, request } = call;
     await spendRate(db, FROM_ADDRESS, request.ip, now);
     // A phone's clock may be wrong, and acceptance cannot follow the account's creation.
     const acceptedAt = Math.min(Math.max(Date.parse(body.disclaimerAcceptedAt), 0), now.getTime());
@@ -30,34 +35,53 @@ export function registerPasswordRoutes(api: Api): void {
       .onConflictDoNothing()
       .returning();
     if (!user) {
-      throw fieldRefusal(409, 'email_taken', 'email', 'This email already has an account. Sign in instead.');
+      throw fieldRefusal(
+        409,
+        'email_taken',
+        'email',
+        'This email already has an account. Sign in instead.',
+      );
     }
-    return openSession(db, user, now);
+    return openSession(call, user);
   });
 
-  api.route(signIn, async ({ db, now, body: { email, password }, request }) => {
+  api.route(signIn, async (call) => {
+    const {
+      db,
+      now,
+      body: { email, password },
+      request,
+    } = call;
     const guesser = `${email} ${request.ip}`;
     await spendRate(db, FROM_ADDRESS, request.ip, now);
     await spendRate(db, GUESSES, guesser, now);
     await spendRate(db, GUESSES_FROM_ANYWHERE, email, now);
     const user = await findUserByEmail(db, email);
     const isRight = await isPassword(user?.passwordHash, password);
-    if (!user || !isRight) throw new Refusal(401, 'wrong_credentials', 'The email or password is wrong.');
+    if (!user || !isRight)
+      throw new Refusal(401, 'wrong_credentials', 'The email or password is wrong.');
     await resetRate(db, GUESSES, guesser);
     await resetRate(db, GUESSES_FROM_ANYWHERE, email);
-    return openSession(db, user, now);
+    return openSession(call, user);
   });
 
   api.route(changePassword, {
     // Keyed with the token, which is not stored: a plain hash of a password could be guessed at.
-    fingerprint: ({ body, token }) => createHmac('sha256', token).update(JSON.stringify(body)).digest('hex'),
+    fingerprint: ({ body, token }) =>
+      createHmac('sha256', token).update(JSON.stringify(body)).digest('hex'),
     async prepare({ db, now, member, body }) {
       await spendRate(db, GUESSES, member.id, now);
       if (!(await isPassword(member.passwordHash, body.currentPassword))) {
-        throw fieldRefusal(403, 'wrong_password', 'currentPassword', 'The current password is wrong.');
+        throw fieldRefusal(
+          403,
+          'wrong_password',
+          'currentPassword',
+          'The current password is wrong.',
+        );
       }
       return hashPassword(body.newPassword);
     },
-    handle: ({ db, member, token }, passwordHash) => replacePassword(db, member.id, passwordHash, token),
+    handle: ({ db, member, token }, passwordHash) =>
+      replacePassword(db, member.id, passwordHash, token),
   });
 }

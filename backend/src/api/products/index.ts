@@ -1,4 +1,9 @@
-import { createProduct, getProduct, searchProducts, updateProduct } from '@porescore/core/contract/products';
+import {
+  createProduct,
+  getProduct,
+  searchProducts,
+  updateProduct,
+} from '@porescore/core/contract/products';
 import { readCatalogue } from '../../domain/ingredients/catalogue';
 import { rescoreLabels } from '../../domain/labels/rescoring';
 import { scoreLabel } from '../../domain/labels/scoring';
@@ -18,7 +23,10 @@ export function registerProducts(api: Api): void {
 
   api.route(createProduct, async (call) => {
     const label = scoreLabel(await readCatalogue(call.db), call.body);
-    return describeProductWithReading(await createOrReuseProduct(call, call.body, label), call.member);
+    return describeProductWithReading(
+      await createOrReuseProduct(call, call.body, label),
+      call.member,
+    );
   });
 
   api.route(updateProduct, async (call) => {

@@ -15,12 +15,17 @@ function isSameLabel(a: LabelText, b: LabelText): boolean {
   return a.ingredientsRaw === b.ingredientsRaw && isDeepStrictEqual(a.choices, b.choices);
 }
 
-async function describeResult({ db, member, now }: MemberCall, scan: ScanRow, label: ScoredLabel, product: ProductRow) {
+async function describeResult(
+  call: MemberCall,
+  scan: ScanRow,
+  label: ScoredLabel,
+  product: ProductRow,
+) {
   return {
-    ...describeScan({ ...scan, ...label }, product, member),
+    ...describeScan({ ...scan, ...label }, product, call.member),
     ingredients: label.ingredients,
     mayContain: label.mayContain,
-    scanAllowance: await readAllowance(db, member.id, now),
+    scanAllowance: await readAllowance(call, call.member.id),
   };
 }
 
@@ -32,7 +37,14 @@ export function registerScans(api: Api): void {
     if (label.poreScore === null) await requireScanLeft(call);
     const paidList = await payForLabel(call, null, label);
     const product = await createOrReuseProduct(call, body, label);
-    const scan = { id: randomUUID(), userId: member.id, productId: product.id, ...label, paidList, createdAt: now };
+    const scan = {
+      id: randomUUID(),
+      userId: member.id,
+      productId: product.id,
+      ...label,
+      paidList,
+      createdAt: now,
+    };
     await db.insert(scans).values(scan);
     return describeResult(call, scan, label, product);
   });

@@ -1,12 +1,12 @@
 import type { Me, Session } from '@porescore/core/contract/account';
-import type { Db } from '../../platform/database';
+import type { Context } from '../../platform/context';
 import { startSession } from '../../platform/sessions';
 import { readAllowance } from '../scans/allowance';
 import { readSubscription } from '../subscriptions/summary';
 import type { User } from './tables';
 
-export async function describeMe(db: Db, user: User, now: Date): Promise<Me> {
-  const subscription = await readSubscription(db, user.id, now);
+export async function describeMe(context: Context, user: User): Promise<Me> {
+  const subscription = await readSubscription(context, user.id);
   return {
     id: user.id,
     email: user.email,
@@ -21,10 +21,13 @@ export async function describeMe(db: Db, user: User, now: Date): Promise<Me> {
     disclaimerAcceptedAt: user.disclaimerAcceptedAt.toISOString(),
     createdAt: user.createdAt.toISOString(),
     subscription,
-    scanAllowance: await readAllowance(db, user.id, now, subscription),
+    scanAllowance: await readAllowance(context, user.id, subscription),
   };
 }
 
-export async function openSession(db: Db, user: User, now: Date): Promise<Session> {
-  return { ...(await startSession(db, user.id, now)), me: await describeMe(db, user, now) };
+export async function openSession(context: Context, user: User): Promise<Session> {
+  return {
+    ...(await startSession(context.db, user.id, context.now)),
+    me: await describeMe(context, user),
+  };
 }

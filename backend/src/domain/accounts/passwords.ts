@@ -9,14 +9,22 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-export async function isPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+export async function isPassword(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
   // The same work either way, so that the time taken does not tell who has an account.
   await hashPassword(password);
   return false;
 }
 
-export async function replacePassword(db: Db, userId: string, passwordHash: string, keptToken?: string): Promise<void> {
+export async function replacePassword(
+  db: Db,
+  userId: string,
+  passwordHash: string,
+  keptToken?: string,
+): Promise<void> {
   await db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await endSessionsOf(db, userId, keptToken);
 }

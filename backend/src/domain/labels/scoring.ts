@@ -22,9 +22,15 @@ function toLabelItem({ text, ingredientId, inciName, rating, evidence, corrected
   return { text, ingredientId, inciName, rating, evidence, corrected };
 }
 
-export function scoreLabel(catalogue: Catalogue, label: { ingredientsRaw: string; choices?: Choices }): ScoredLabel {
+export function scoreLabel(
+  catalogue: Catalogue,
+  label: { ingredientsRaw: string; choices?: Choices },
+): ScoredLabel {
   const { ingredientsRaw, choices = {} } = label;
-  const { poreScore, band, ingredients, mayContain } = catalogue.reader.read(ingredientsRaw, choices);
+  const { poreScore, band, ingredients, mayContain } = catalogue.reader.read(
+    ingredientsRaw,
+    choices,
+  );
   return {
     ingredientsRaw,
     choices,

@@ -1,9 +1,9 @@
 import { recognisedIds } from '@porescore/core/allowance';
 import type { ProductChange } from '@porescore/core/contract/products';
 import { eq } from 'drizzle-orm';
+import type { MemberContext } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { fieldRefusal, notFound, Refusal } from '../../platform/errors';
-import type { User } from '../accounts/tables';
 import { readCatalogue } from '../ingredients/catalogue';
 import { scoreLabel } from '../labels/scoring';
 import { payForLabel } from '../scans/allowance';
@@ -13,13 +13,7 @@ import { findByName, nameColumns } from './queries';
 import { products, type ProductRow } from './tables';
 import { canEditProduct } from './views';
 
-interface Editor {
-  db: Db;
-  member: User;
-  now: Date;
-}
-
-async function changedLabel(editor: Editor, product: ProductRow, change: ProductChange) {
+async function changedLabel(editor: MemberContext, product: ProductRow, change: ProductChange) {
   const { db, member } = editor;
   const catalogue = await readCatalogue(db);
   if (change.fromScanId) {
@@ -31,7 +25,10 @@ async function changedLabel(editor: Editor, product: ProductRow, change: Product
   const isSameText = ingredientsRaw === product.ingredientsRaw;
   if (isSameText && !change.choices) return {};
   const label = scoreLabel(catalogue, { ingredientsRaw, choices: change.choices });
-  const paidList = member.role === 'moderator' ? recognisedIds(label) : await payForLabel(editor, product.paidList, label);
+  const paidList =
+    member.role === 'moderator'
+      ? recognisedIds(label)
+      : await payForLabel(editor, product.paidList, label);
   return { ...label, paidList };
 }
 
@@ -41,16 +38,29 @@ async function joinSharedProduct(db: Db, unnamed: ProductRow, shared: ProductRow
   await db.delete(products).where(eq(products.id, unnamed.id));
 }
 
-export async function editProduct(editor: Editor, product: ProductRow, change: ProductChange): Promise<ProductRow> {
+export async function editProduct(
+  editor: MemberContext,
+  product: ProductRow,
+  change: ProductChange,
+): Promise<ProductRow> {
   const { db, member } = editor;
   if (!canEditProduct(product, member)) {
-    throw new Refusal(403, 'not_editor', 'Only the member who added this product, or a moderator, can edit it. You can report it instead.');
+    throw new Refusal(
+      403,
+      'not_editor',
+      'Only the member who added this product, or a moderator, can edit it. You can report it instead.',
+    );
   }
   const { brand = product.brand, name = product.name, category = product.category } = change;
   const naming = nameColumns(brand, name);
   const namesake = naming.key === product.key ? undefined : await findByName(db, naming.key);
   if (namesake && product.name !== null) {
-    throw fieldRefusal(409, 'product_exists', 'name', 'Another product already has this brand and name.');
+    throw fieldRefusal(
+      409,
+      'product_exists',
+      'name',
+      'Another product already has this brand and name.',
+    );
   }
   if (namesake) {
     await joinSharedProduct(db, product, namesake);

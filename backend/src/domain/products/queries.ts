@@ -3,6 +3,7 @@ import type { NewProduct } from '@porescore/core/contract/products';
 import { productKey, searchWords } from '@porescore/core/products';
 import { and, eq, exists, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import type { MemberContext } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
 import { sha256 } from '../../platform/hash';
@@ -31,14 +32,20 @@ export function nameColumns(brand: string | null | undefined, name: string | nul
 /** An unnamed product is its creator's alone. A hidden one stays with those who already have it. */
 function visibleTo(db: Db, viewer: User): SQL | undefined {
   const hasScanned = exists(
-    db.select({ id: scans.id }).from(scans).where(and(eq(scans.productId, products.id), eq(scans.userId, viewer.id))),
+    db
+      .select({ id: scans.id })
+      .from(scans)
+      .where(and(eq(scans.productId, products.id), eq(scans.userId, viewer.id))),
   );
   const mayOpen = viewer.role === 'moderator' ? undefined : or(not(products.hidden), hasScanned);
   return or(eq(products.createdBy, viewer.id), and(isNotNull(products.name), mayOpen));
 }
 
 export async function requireProduct(db: Db, id: string, viewer: User): Promise<ProductRow> {
-  const [product] = await db.select().from(products).where(and(eq(products.id, id), visibleTo(db, viewer)));
+  const [product] = await db
+    .select()
+    .from(products)
+    .where(and(eq(products.id, id), visibleTo(db, viewer)));
   if (!product) throw notFound('product');
   return product;
 }
@@ -53,7 +60,7 @@ export async function findByName(db: Db, key: string | null): Promise<ProductRow
 
 /** A record with the same brand and name is reused as it is, whatever its list. */
 export async function createOrReuseProduct(
-  { db, member, now }: { db: Db; member: User; now: Date },
+  { db, member, now }: MemberContext,
   { brand, name, category }: NewProduct,
   label: ScoredLabel,
 ): Promise<ProductRow> {
@@ -61,7 +68,16 @@ export async function createOrReuseProduct(
   const existing = await findByName(db, naming.key);
   if (existing) return existing;
   const paidList = label.poreScore === null ? null : recognisedIds(label);
-  const product = { id: randomUUID(), ...naming, category, ...label, paidList, hidden: false, createdBy: member.id, createdAt: now };
+  const product = {
+    id: randomUUID(),
+    ...naming,
+    category,
+    ...label,
+    paidList,
+    hidden: false,
+    createdBy: member.id,
+    createdAt: now,
+  };
   await db.insert(products).values(product);
   return product;
 }

@@ -17,7 +17,12 @@ export async function findProducts(db: Db, query: string): Promise<ProductSummar
   const candidates = db
     .select(productSummaryColumns)
     .from(products)
-    .where(and(sql`array_to_tsvector(${products.searchWords}) @@ ${prefixes}::tsquery`, not(products.hidden)))
+    .where(
+      and(
+        sql`array_to_tsvector(${products.searchWords}) @@ ${prefixes}::tsquery`,
+        not(products.hidden),
+      ),
+    )
     .limit(CANDIDATES)
     .as('candidates');
   return db

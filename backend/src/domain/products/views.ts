@@ -33,7 +33,8 @@ export function canEditProduct(product: Pick<ProductRow, 'createdBy'>, member: U
 
 /** Never says who created the product: that would reveal a private scan. */
 export function describeProduct(row: ProductColumns, viewer: User): Product {
-  const { id, name, brand, category, poreScore, band, flagCount, hidden, ingredientsRaw, choices } = row;
+  const { id, name, brand, category, poreScore, band, flagCount, hidden, ingredientsRaw, choices } =
+    row;
   const canEdit = canEditProduct(row, viewer);
   return {
     ...{ id, name, brand, category, poreScore, band, flagCount, hidden, ingredientsRaw, choices },

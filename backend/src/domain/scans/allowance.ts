@@ -1,23 +1,28 @@
-import { costsScan, FREE_SCANS, isPremium, recognisedIds, scanAllowance, WINDOW_DAYS, WINDOW_MS } from '@porescore/core/allowance';
+import {
+  costsScan,
+  FREE_SCANS,
+  isPremium,
+  recognisedIds,
+  scanAllowance,
+  WINDOW_DAYS,
+  WINDOW_MS,
+} from '@porescore/core/allowance';
 import type { ScanAllowance } from '@porescore/core/contract/scans';
 import type { Subscription } from '@porescore/core/contract/subscriptions';
 import { and, desc, eq, gt } from 'drizzle-orm';
-import type { Db } from '../../platform/database';
+import type { Context, MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { after } from '../../platform/time';
-import type { User } from '../accounts/tables';
 import type { ScoredLabel } from '../labels/scoring';
 import { readSubscription } from '../subscriptions/summary';
 import { scanCharges } from './tables';
 
-/** Inside a member's write, whose lock makes checking and charging one step. */
-interface Payer {
-  db: Db;
-  member: User;
-  now: Date;
-}
-
-export async function readAllowance(db: Db, userId: string, now: Date, subscription?: Subscription): Promise<ScanAllowance> {
+export async function readAllowance(
+  context: Context,
+  userId: string,
+  subscription?: Subscription,
+): Promise<ScanAllowance> {
+  const { db, now } = context;
   const charges = await db
     .select({ createdAt: scanCharges.createdAt })
     .from(scanCharges)
@@ -25,18 +30,33 @@ export async function readAllowance(db: Db, userId: string, now: Date, subscript
     .orderBy(desc(scanCharges.createdAt))
     .limit(FREE_SCANS);
   const countedAt = charges.map(({ createdAt }) => createdAt);
-  const premium = isPremium(subscription ?? (await readSubscription(db, userId, now)));
+  const premium = isPremium(subscription ?? (await readSubscription(context, userId)));
   const { remaining, nextAt } = scanAllowance(countedAt, now, premium);
-  return { remaining, nextAt: nextAt?.toISOString() ?? null, countedAt: countedAt.map((time) => time.toISOString()) };
+  return {
+    remaining,
+    nextAt: nextAt?.toISOString() ?? null,
+    countedAt: countedAt.map((time) => time.toISOString()),
+  };
 }
 
-export async function requireScanLeft({ db, member, now }: Payer): Promise<void> {
-  if ((await readAllowance(db, member.id, now)).remaining !== 0) return;
-  throw new Refusal(402, 'scan_limit', `You have used your ${FREE_SCANS} free scans for these ${WINDOW_DAYS} days. Premium lifts the limit.`);
+export async function requireScanLeft(payer: MemberContext): Promise<void> {
+  if ((await readAllowance(payer, payer.member.id)).remaining !== 0) return;
+  throw new Refusal(
+    402,
+    'scan_limit',
+    `You have used your ${FREE_SCANS} free scans for these ${WINDOW_DAYS} days. Premium lifts the limit.`,
+  );
 }
 
-/** Charges a scan if this label costs one. Returns the list that is now paid for. */
-export async function payForLabel(payer: Payer, paidList: string[] | null, label: ScoredLabel): Promise<string[] | null> {
+/**
+ * Charges a scan if this label costs one, and returns the list that is now paid for. It runs in a
+ * member's write, whose lock makes checking and charging one step.
+ */
+export async function payForLabel(
+  payer: MemberContext,
+  paidList: string[] | null,
+  label: ScoredLabel,
+): Promise<string[] | null> {
   if (!costsScan(paidList, label)) return paidList;
   await requireScanLeft(payer);
   await payer.db.insert(scanCharges).values({ userId: payer.member.id, createdAt: payer.now });

@@ -14,7 +14,10 @@ export function describeScan(row: ScanRow, product: ProductColumns, owner: User)
 }
 
 export async function requireOwnScan(db: Db, id: string, owner: User): Promise<ScanRow> {
-  const [scan] = await db.select().from(scans).where(and(eq(scans.id, id), eq(scans.userId, owner.id)));
+  const [scan] = await db
+    .select()
+    .from(scans)
+    .where(and(eq(scans.id, id), eq(scans.userId, owner.id)));
   if (!scan) throw notFound('scan');
   return scan;
 }

@@ -8,8 +8,12 @@ export const scans = pgTable(
   'scans',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
-    productId: uuid().notNull().references(() => products.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id, { onDelete: 'cascade' }),
     ...labelColumns(),
     createdAt: instant().notNull(),
   },
@@ -25,7 +29,9 @@ export const scanCharges = pgTable(
   'scan_charges',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.userId, table.createdAt)],

@@ -1,4 +1,8 @@
 import type { Subscription } from '@porescore/core/contract/subscriptions';
-import type { Db } from '../../platform/database';
+import { NO_STANDING } from '@porescore/core/premium';
+import type { Context } from '../../platform/context';
 
-export const readSubscription: (db: Db, userId: string, now: Date) => Promise<Subscription> = async () => ({ status: 'none', productId: null, expiresAt: null });
+export const readSubscription: (
+  context: Context,
+  userId: string,
+) => Promise<Subscription> = async () => ({ ...NO_STANDING, store: null, environment: null });
