@@ -25,7 +25,8 @@ const stepsSchema = z.array(z.object({ id: idSchema, productId: idSchema, positi
 export const routinesSchema = z.object({ am: stepsSchema, pm: stepsSchema });
 export type Routines = z.infer<typeof routinesSchema>;
 
-const itemParams = z.object({ productId: idSchema });
+/** Routines compare ids as text, where the database would ignore case. */
+const itemParams = z.object({ productId: idSchema.toLowerCase() });
 const stepParams = itemParams.extend({ slot: z.enum(SLOTS) });
 
 export const listShelf = defineRoute({
