@@ -56,6 +56,26 @@ CREATE TABLE "scans" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "routine_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"slot" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "routine_steps_product_unique" UNIQUE("user_id","product_id","slot"),
+	CONSTRAINT "routine_steps_position_unique" UNIQUE("user_id","slot","position"),
+	CONSTRAINT "routine_steps_position_range" CHECK ("routine_steps"."position" between 1 and 15)
+);
+--> statement-breakpoint
+CREATE TABLE "shelf_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shelf_items_product_unique" UNIQUE("user_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -86,6 +106,10 @@ ALTER TABLE "products" ADD CONSTRAINT "products_created_by_users_id_fk" FOREIGN 
 ALTER TABLE "scan_charges" ADD CONSTRAINT "scan_charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_steps" ADD CONSTRAINT "routine_steps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_steps" ADD CONSTRAINT "routine_steps_shelf_item_fk" FOREIGN KEY ("user_id","product_id") REFERENCES "public"."shelf_items"("user_id","product_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shelf_items" ADD CONSTRAINT "shelf_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shelf_items" ADD CONSTRAINT "shelf_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remembered_replies" ADD CONSTRAINT "remembered_replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle") text_pattern_ops);--> statement-breakpoint
@@ -96,6 +120,7 @@ CREATE INDEX "scan_charges_user_id_created_at_index" ON "scan_charges" USING btr
 CREATE INDEX "scans_user_id_created_at_id_index" ON "scans" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scans_product_id_user_id_index" ON "scans" USING btree ("product_id","user_id");--> statement-breakpoint
 CREATE INDEX "scans_scored_with_index" ON "scans" USING btree ("scored_with");--> statement-breakpoint
+CREATE INDEX "shelf_items_product_id_index" ON "shelf_items" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "remembered_replies_expires_at_index" ON "remembered_replies" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");
