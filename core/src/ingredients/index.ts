@@ -1,3 +1,4 @@
+export * from './claims';
 export * from './names';
 export * from './packing';
 export * from './types';
