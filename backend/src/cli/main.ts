@@ -48,9 +48,21 @@ member
   .description('print a new password for a member, and end their sessions')
   .action(async (email) => (await import('./members')).resetPassword(email));
 
+program
+  .command('backup <file>')
+  .description('write the whole database, photos included, to a new file')
+  .action(async (file) => (await import('./backups')).backUp(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a new DATA_DIR, or the empty database at DATABASE_URL')
+  .action(async (file) => (await import('./backups')).restore(file));
+
 try {
   await program.parseAsync();
-} catch (error) {
+} catch (thrown) {
+  const error =
+    thrown instanceof Error && thrown.cause instanceof OperatorError ? thrown.cause : thrown;
   const isSystemError = error instanceof Error && 'syscall' in error;
   if (!(error instanceof OperatorError || isSystemError)) throw error;
   console.error(`porescore: ${error.message}`);

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import type { DatabaseLocation } from './database';
+import type { StoredLocation } from './database';
 import { OperatorError } from './errors';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
@@ -30,7 +30,7 @@ export function readSettings(env: Environment): Settings {
   throw new OperatorError(`Bad settings.\n${problems.join('\n')}`);
 }
 
-export function databaseLocation({ DATABASE_URL, DATA_DIR }: Settings): DatabaseLocation {
+export function databaseLocation({ DATABASE_URL, DATA_DIR }: Settings): StoredLocation {
   return DATABASE_URL
     ? { kind: 'server', url: DATABASE_URL }
     : { kind: 'folder', path: resolve(DATA_DIR) };

@@ -1,6 +1,6 @@
 import type { Database, DatabaseLocation } from './types';
 
-export type { Database, DatabaseLocation, Db } from './types';
+export type { Database, Db, StoredLocation } from './types';
 
 /** Opens the database and brings it up to date. Only the driver in use is loaded. */
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {

@@ -19,7 +19,6 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type DatabaseLocation =
-  | { kind: 'server'; url: string }
-  | { kind: 'folder'; path: string }
-  | { kind: 'memory'; snapshot?: Blob };
+export type StoredLocation = { kind: 'server'; url: string } | { kind: 'folder'; path: string };
+
+export type DatabaseLocation = StoredLocation | { kind: 'memory'; snapshot?: Blob };
