@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, idSchema, lineSchema } from './common';
+import { mediaUrlSchema } from './media';
 import { defineRoute } from './route';
 import { scanAllowanceSchema } from './scans';
 import { subscriptionSchema } from './subscriptions';
@@ -48,16 +49,21 @@ export const disclaimerAcceptedAtSchema = z.iso.datetime({
   error: 'Accept the disclaimer to create an account.',
 });
 
+export const contactHashSchema = z.string().regex(/^[0-9a-f]{64}$/, 'Send SHA-256 hashes only.');
+
 export const meSchema = z.object({
   id: idSchema,
   email: z.string().nullable(),
   /** Null until the profile is set up, like `displayName`. */
   handle: z.string().nullable(),
   displayName: z.string().nullable(),
-  avatarUrl: z.string().nullable(),
+  avatarUrl: mediaUrlSchema.nullable(),
   concerns: z.array(z.enum(SKIN_CONCERNS)),
   scansPublic: z.boolean(),
   routinePublic: z.boolean(),
+  /** Whether people who have this member's email or phone number can find them. */
+  findable: z.boolean(),
+  hasPhone: z.boolean(),
   role: z.enum(ROLES),
   hasPassword: z.boolean(),
   disclaimerAcceptedAt: instantSchema,
@@ -115,7 +121,8 @@ export const getMe = defineRoute({
 export const updateMe = defineRoute({
   method: 'PATCH',
   path: '/me',
-  summary: 'Change the profile or privacy options. 409 `handle_taken`.',
+  summary:
+    'Change the profile or privacy options. 409 `handle_taken`; 422 `objectionable_text`, `upload_expired`.',
   access: 'member',
   body: z
     .object({
@@ -124,6 +131,10 @@ export const updateMe = defineRoute({
       concerns: z.array(z.enum(SKIN_CONCERNS)).max(SKIN_CONCERNS.length),
       scansPublic: z.boolean(),
       routinePublic: z.boolean(),
+      avatarKey: idSchema.nullable(),
+      findable: z.boolean(),
+      /** Of the member's own number. Kept only while they are findable. */
+      phoneHash: contactHashSchema.nullable(),
     })
     .partial(),
   reply: meSchema,

@@ -16,6 +16,8 @@ export async function describeMe(context: Context, user: User): Promise<Me> {
     concerns: user.concerns,
     scansPublic: user.scansPublic,
     routinePublic: user.routinePublic,
+    findable: false,
+    hasPhone: false,
     role: user.role,
     hasPassword: user.passwordHash !== null,
     disclaimerAcceptedAt: user.disclaimerAcceptedAt.toISOString(),
