@@ -13,12 +13,16 @@ import { currentId } from './queue/records';
 import { EMPTY_VIEW, type View } from './queue/view';
 import { isLocalId } from './queue/writes';
 
+const STALE_AFTER_MS = 60_000;
+
 export const useSyncView = create<View>(() => EMPTY_VIEW);
 
 const tasksBeforeReplay = new Set<() => Promise<unknown>>();
 let engine: SyncEngine | null = null;
+let refreshedAt = 0;
 
 export function openQueue(memberId: string, token: string, onScanLimit: () => void): SyncEngine {
+  refreshedAt = Date.now();
   engine = new SyncEngine({
     memberId,
     call: callAs(() => token),
@@ -60,7 +64,12 @@ export function beforeReplay(task: () => Promise<unknown>): () => void {
 
 /** Sends what waits, then fetches the account, shelf, routines and scans. Never rejects. */
 export async function syncNow(): Promise<void> {
+  refreshedAt = Date.now();
   await engine?.sync({ refresh: true });
+}
+
+export function syncIfStale(): void {
+  if (Date.now() - refreshedAt > STALE_AFTER_MS) void syncNow();
 }
 
 export function useWaitingWrites(): number {

@@ -10,6 +10,7 @@ import { sha256 } from '../../platform/hash';
 import type { User } from '../accounts/tables';
 import type { ScoredLabel } from '../labels/scoring';
 import { scans } from '../scans/tables';
+import { shelfItems } from '../shelf/tables';
 import { products, type ProductRow } from './tables';
 
 /** The index holds words of limited length, and nobody types more to find one. */
@@ -31,13 +32,17 @@ export function nameColumns(brand: string | null | undefined, name: string | nul
 
 /** An unnamed product is its creator's alone. A hidden one stays with those who already have it. */
 function visibleTo(db: Db, viewer: User): SQL | undefined {
-  const hasScanned = exists(
-    db
-      .select({ id: scans.id })
-      .from(scans)
-      .where(and(eq(scans.productId, products.id), eq(scans.userId, viewer.id))),
-  );
-  const mayOpen = viewer.role === 'moderator' ? undefined : or(not(products.hidden), hasScanned);
+  const isIn = (table: typeof scans | typeof shelfItems) =>
+    exists(
+      db
+        .select({ id: table.id })
+        .from(table)
+        .where(and(eq(table.productId, products.id), eq(table.userId, viewer.id))),
+    );
+  const mayOpen =
+    viewer.role === 'moderator'
+      ? undefined
+      : or(not(products.hidden), isIn(scans), isIn(shelfItems));
   return or(eq(products.createdBy, viewer.id), and(isNotNull(products.name), mayOpen));
 }
 

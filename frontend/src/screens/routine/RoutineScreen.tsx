@@ -1,5 +1,90 @@
-import { Screen } from '@/components/base';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useContext, useState } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { MAX_STEPS, SLOT_NAMES, slotFullMessage, SLOTS, type Slot } from '@porescore/core/shelf';
+import { useShelf } from '@/api/shelf';
+import { Button, Notice, Screen, Segments, Text } from '@/components/base';
+import { Disclaimer } from '@/components/domain/Disclaimer';
+import { EmptyState, ErrorState, LoadingState, OfflineBanner } from '@/components/state';
+import { gradients, SchemeContext, usePalette } from '@/theme';
+import { SLOT_ICONS } from '../shelf/looks';
+import { useRefresh } from '../shelf/useRefresh';
+import { StepList } from './StepList';
+
+const SEGMENTS = SLOTS.map((slot) => ({
+  value: slot,
+  label: SLOT_NAMES[slot],
+  icon: SLOT_ICONS[slot],
+}));
+
+const TIMES_OF_DAY: Record<Slot, string> = { am: 'morning', pm: 'night' };
 
 export function RoutineScreen() {
-  return <Screen title="Routine">{null}</Screen>;
+  const navigation = useNavigation();
+  const { routines, isPending, error } = useShelf();
+  const refresh = useRefresh();
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const [slot, setSlot] = useState<Slot>('am');
+  const scheme = useContext(SchemeContext);
+  const { tile } = usePalette();
+  const isFocused = useIsFocused();
+  const isNight = slot === 'pm';
+  const stepCount = routines[slot].length;
+  const addFromShelf = () => navigation.navigate('Shelf', { addTo: slot });
+
+  function content() {
+    if (isPending || (error && refresh.refreshing)) return <LoadingState />;
+    if (error) return <ErrorState error={error} onRetry={refresh.onRefresh} />;
+    if (stepCount === 0) {
+      return (
+        <EmptyState
+          icon={SLOT_ICONS[slot]}
+          title={`No ${TIMES_OF_DAY[slot]} steps yet`}
+          message="Choose products from your shelf, in the order you put them on."
+          action={{ label: 'Add your first product', onPress: addFromShelf }}
+        />
+      );
+    }
+    return (
+      <>
+        <Text variant="caption" color="secondary">
+          Hold and drag to reorder. Swipe left to remove.
+        </Text>
+        <StepList slot={slot} scrollRef={scrollRef} />
+        {stepCount < MAX_STEPS ? (
+          <Button label="Add from shelf" icon="add" onPress={addFromShelf} />
+        ) : (
+          <Notice message={slotFullMessage(slot)} />
+        )}
+        <Disclaimer />
+      </>
+    );
+  }
+
+  return (
+    <SchemeContext value={isNight ? 'dark' : scheme}>
+      {isNight && isFocused && <StatusBar style="light" />}
+      <Screen
+        title="Routine"
+        backdrop={isNight ? gradients.night : scheme === 'light' ? tile : undefined}
+        scrollRef={scrollRef}
+        refreshControl={<RefreshControl {...refresh} />}
+        actions={
+          <Button
+            compact
+            label="Shelf"
+            variant="outline"
+            icon="albums-outline"
+            onPress={() => navigation.navigate('Shelf')}
+          />
+        }
+      >
+        <Segments label="Time of day" options={SEGMENTS} value={slot} onChange={setSlot} />
+        <OfflineBanner message="Changes are saved on this phone and sent later." />
+        {content()}
+      </Screen>
+    </SchemeContext>
+  );
 }

@@ -1,5 +1,126 @@
-import { Screen } from '@/components/base';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_STEPS,
+  SHELF_STATUSES,
+  SLOT_NAMES,
+  SLOTS,
+  STATUS_NAMES,
+  type ShelfStatus,
+} from '@porescore/core/shelf';
+import { countOf } from '@porescore/core/wording';
+import { useShelf, type ShelfEntry } from '@/api/shelf';
+import { Button, Column, listPadding, Screen, Segments, Text } from '@/components/base';
+import { Disclaimer } from '@/components/domain/Disclaimer';
+import { EmptyState, ErrorState, LoadingState, OfflineBanner } from '@/components/state';
+import type { ScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+import { ShelfItemSheet } from './ShelfItemSheet';
+import { ShelfRow } from './ShelfRow';
+import { useOpenEntry } from './useOpenEntry';
+import { useRefresh } from './useRefresh';
 
-export function ShelfScreen() {
-  return <Screen title="Shelf">{null}</Screen>;
+const FILTERS = [
+  { value: null, label: 'All' },
+  ...SHELF_STATUSES.map((status) => ({ value: status, label: STATUS_NAMES[status] })),
+];
+
+const keyOf = (entry: ShelfEntry) => entry.product.id;
+
+export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
+  const { items, routines, find, isPending, error } = useShelf();
+  const refresh = useRefresh();
+  const open = useOpenEntry();
+  const list = useRef<FlashListRef<ShelfEntry>>(null);
+  const [filter, setFilter] = useState<ShelfStatus | null>(null);
+  const [optionsFor, setOptionsFor] = useState<string | null>(null);
+  const addTo = SLOTS.find((slot) => slot === route.params?.addTo);
+  const shown = useMemo(
+    () => (filter ? items.filter(({ status }) => status === filter) : items),
+    [items, filter],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: ShelfEntry }) => (
+      <ShelfRow entry={item} addTo={addTo} onOpen={open} onOptions={setOptionsFor} />
+    ),
+    [addTo, open],
+  );
+  const title = addTo ? `Shelf: add to ${SLOT_NAMES[addTo]}` : 'Shelf';
+
+  if (items.length === 0) {
+    const scan = () => navigation.popTo('Tabs', { screen: 'Scan' });
+    return (
+      <Screen title={title}>
+        {isPending || refresh.refreshing ? (
+          <LoadingState />
+        ) : error ? (
+          <ErrorState error={error} onRetry={refresh.onRefresh} />
+        ) : (
+          <EmptyState
+            icon="albums-outline"
+            title="Your shelf is empty"
+            message="Scan a product or search for one, then choose Save to shelf."
+            action={{ label: 'Scan a product', onPress: scan }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  function showOnly(status: ShelfStatus | null) {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilter(status);
+  }
+
+  const selected = optionsFor && find(optionsFor);
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        addTo && (
+          <Button
+            label={`Done · ${routines[addTo].length} of ${MAX_STEPS} steps`}
+            onPress={navigation.goBack}
+          />
+        )
+      }
+      actions={
+        <Text variant="caption" color="secondary" style={styles.count}>
+          {countOf(shown.length, 'product')}
+        </Text>
+      }
+    >
+      <Column style={styles.controls}>
+        <Segments label="Show" options={FILTERS} value={filter} onChange={showOnly} />
+        <OfflineBanner message="Changes are saved on this phone and sent later." />
+      </Column>
+      <FlashList
+        ref={list}
+        testID="shelf-list"
+        data={shown}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        contentContainerStyle={listPadding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="albums-outline"
+            title="Nothing with this status"
+            message="Change a product’s status from its options."
+            action={{ label: 'Show all', onPress: () => setFilter(null) }}
+          />
+        }
+        ListFooterComponent={shown.length > 0 ? Disclaimer : null}
+        {...refresh}
+      />
+      {selected && <ShelfItemSheet entry={selected} onClose={() => setOptionsFor(null)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingRight: spacing.sm },
+  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

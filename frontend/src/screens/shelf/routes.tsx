@@ -1,8 +1,10 @@
+import type { Slot } from '@porescore/core/shelf';
 import type { RouteTable } from '@/navigation/types';
 import { ShelfScreen } from './ShelfScreen';
 
 export type ShelfRoutes = {
-  Shelf: undefined;
+  /** With `addTo`, each row offers to join that routine. */
+  Shelf: { addTo?: Slot } | undefined;
 };
 
 export const shelfRoutes: RouteTable<ShelfRoutes> = {
