@@ -20,7 +20,12 @@ export const getIngredients = defineRoute({
     version: z.string(),
     ingredients: z.array(ingredientSchema),
     sources: z.array(
-      z.object({ id: z.string(), citation: z.string(), url: z.string().nullable() }),
+      z.object({
+        id: z.string(),
+        citation: z.string(),
+        url: z.string().nullable(),
+        finding: z.string().optional(),
+      }),
     ),
   }),
 });

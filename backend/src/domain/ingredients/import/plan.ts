@@ -86,17 +86,13 @@ class Planner {
     this.ratedRows.set(name, { rating, rowNumber });
 
     const current = this.draft.ownerOf(name);
-    const isSameRating =
-      current?.rating === rating &&
-      current.evidence !== 'none' &&
-      current.evidence === (given.evidence ?? current.evidence);
+    const currentEvidence = current?.rating === rating ? current.evidence : 'none';
+    const evidence = given.evidence ?? (currentEvidence === 'none' ? 'reported' : currentEvidence);
     // Another source for the same rating joins the others; a new rating stands on its own.
-    const kept = isSameRating ? current.sources : [];
+    const kept = current && evidence === currentEvidence ? current.sources : [];
     const cited = [...kept, ...given.sources].map((text) => this.sourceOf(text));
     const sources = [...new Map(cited.map((source) => [source.id, source])).values()];
-    if (isSameRating && sources.length === kept.length) return undefined;
-    const keptEvidence = isSameRating && current.evidence !== 'none' ? current.evidence : undefined;
-    return { rating, evidence: given.evidence ?? keptEvidence ?? 'reported', sources };
+    return sources.length > kept.length ? { rating, evidence, sources } : undefined;
   }
 
   private sourceOf(idOrCitation: string): Source {
@@ -124,7 +120,7 @@ export function planImport(rows: SheetRow[], catalogue: Catalogue): ImportPlan {
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
       const name = row.cells.name && ` (${row.cells.name.slice(0, 60)})`;
-      problems.push(`Row ${row.number}${name} ${error.message}.`);
+      problems.push(`Row ${row.number}${name} ${error.message}.`.replace(/\p{Cc}/gu, '?'));
     }
   }
   if (problems.length > 0) {
