@@ -37,7 +37,7 @@ export const verifyReceipt = defineRoute({
   method: 'POST',
   path: '/subscriptions/verify',
   summary:
-    'Record a purchase as its store now reports it. 409 `subscription_owned`; 422 `receipt_invalid` or `receipt_refunded`; 503 `store_unavailable`.',
+    'Record a purchase as its store now reports it. 409 `subscription_owned`; 422 `receipt_invalid`, `receipt_refunded` or `store_off`; 503 `store_unavailable`.',
   access: 'member',
   body: z.object({
     store: z.enum(STORES),

@@ -16,6 +16,8 @@ export interface StoreReport {
   /** An earlier purchase that this one carries on from. */
   predecessorId?: string;
   isAwaitingPayment?: boolean;
+  /** The store was asked and gave no answer. */
+  isUnanswered?: boolean;
   /** Present while the store still waits to hear that the purchase was delivered. */
   acknowledge?: () => Promise<void>;
 }

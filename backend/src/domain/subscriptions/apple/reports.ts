@@ -2,7 +2,10 @@ import type { StoreEvent } from '@porescore/core/premium';
 import type { StoreReport, SubscriptionKey } from '../report';
 import { APPLE_STATUS, type Renewal, type Transaction } from './payloads';
 
-export function keyOf({ environment, originalTransactionId }: Transaction): SubscriptionKey {
+export function subscriptionKeyOf({
+  environment,
+  originalTransactionId,
+}: Transaction): SubscriptionKey {
   return {
     store: 'apple',
     environment: environment === 'Production' ? 'production' : 'sandbox',
@@ -11,7 +14,11 @@ export function keyOf({ environment, originalTransactionId }: Transaction): Subs
 }
 
 export function reportOf(transaction: Transaction, event: StoreEvent): StoreReport {
-  return { key: keyOf(transaction), events: [event], buyerId: transaction.appAccountToken };
+  return {
+    key: subscriptionKeyOf(transaction),
+    events: [event],
+    buyerId: transaction.appAccountToken,
+  };
 }
 
 export function termEvent(

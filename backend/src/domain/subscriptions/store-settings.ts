@@ -1,17 +1,12 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { AppStore } from './apple/appStore';
-import { APPLE_ROOT_FINGERPRINT } from './apple/signedData';
-import { PlayStore } from './google/playStore';
-import { TestStore } from './testStore';
-
-type Variables = Record<string, string | undefined>;
-
-export interface PurchaseSwitches {
-  testPurchases: boolean;
-  sandboxPurchases: boolean;
-}
+import type { Environment } from '../../platform/settings';
+import type { Clock } from '../../platform/time';
+import { AppStore } from './apple/app-store';
+import { APPLE_ROOT_FINGERPRINT } from './apple/signed-data';
+import { PlayStore } from './google/play-store';
+import { TestStore } from './test-store';
 
 /** A store that is off is absent. */
 export interface Stores {
@@ -79,10 +74,16 @@ const playStoreShape = z.object({
   PLAY_API_URL: address('https://androidpublisher.googleapis.com'),
 });
 
+const sandboxShape = z.object({
+  SANDBOX_PURCHASES: z.stringbool('must be true or false').default(false),
+});
+
+export const acceptsSandboxPurchases = ({ SANDBOX_PURCHASES }: Environment): boolean =>
+  sandboxShape.safeParse({ SANDBOX_PURCHASES }).data?.SANDBOX_PURCHASES ?? false;
+
 /** Opens each store whose settings are whole. The notices name every setting that is not. */
-export function openStores(variables: Variables, switches: PurchaseSwitches, now: () => Date) {
-  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
-  const acceptsSandbox = switches.sandboxPurchases;
+export function openStores(env: Environment, testPurchases: boolean, now: Clock) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const stores: Stores = {};
   const notices: string[] = [];
 
@@ -93,7 +94,10 @@ export function openStores(variables: Variables, switches: PurchaseSwitches, now
     return data;
   }
 
-  const apple = read('App Store', appStoreShape(switches.testPurchases));
+  const acceptsSandbox = read('Sandbox', sandboxShape)?.SANDBOX_PURCHASES ?? false;
+  if (acceptsSandbox) notices.push('Sandbox purchases are on: testers get premium for nothing.');
+
+  const apple = read('App Store', appStoreShape(testPurchases));
   if (apple) {
     const settings = {
       bundleId: apple.APP_STORE_BUNDLE_ID,
@@ -123,6 +127,9 @@ export function openStores(variables: Variables, switches: PurchaseSwitches, now
     stores.google = new PlayStore(settings, now);
   }
 
-  if (switches.testPurchases) stores.local = new TestStore(now);
+  if (testPurchases) {
+    stores.local = new TestStore(now);
+    notices.push('Test purchases are on: any member can have premium for nothing.');
+  }
   return { stores, notices };
 }

@@ -130,6 +130,7 @@ export async function startFakePlayStore(folder: string, now: () => Date) {
   return {
     env,
     faults,
+    mend: () => void Object.assign(faults, { failsWith: 0, acknowledgementFailsWith: 0 }),
     reads,
     revokeAccessTokens: () => accessTokens.clear(),
     sell(details: Partial<PlayPurchase> = {}): PlayPurchase {

@@ -9,7 +9,7 @@ import {
   type StoreReport,
   type SubscriptionKey,
 } from '../report';
-import { callStore, readReply, type StoreReply } from '../storeCall';
+import { callStore, readReply, type StoreReply } from '../store-call';
 import { purchaseShape, termEvent } from './purchase';
 
 export interface PlayStoreSettings {

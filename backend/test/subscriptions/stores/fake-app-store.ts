@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Fastify from 'fastify';
 import { jwtVerify } from 'jose';
-import { APP_ID, AppleSubscription, BUNDLE_ID, type Order } from './appleSubscription';
+import { APP_ID, AppleSubscription, BUNDLE_ID, type Order } from './apple-subscription';
 import { createChain, createRoot, signWith } from './certificates';
 
 const KEY_ID = 'TESTKEY123';
@@ -79,6 +79,7 @@ export async function startFakeAppStore(folder: string, now: () => Date) {
     root,
     chain,
     faults,
+    mend: () => void Object.assign(faults, { failsWith: 0, hangsUp: false, isUnreleased: false }),
     sign,
     sell(order: Order = {}): AppleSubscription {
       const subscription = create(order);

@@ -8,7 +8,7 @@ import {
   type StoreReport,
   type SubscriptionKey,
 } from '../report';
-import { callStore, readReply } from '../storeCall';
+import { callStore, readReply } from '../store-call';
 import {
   APPLE_STATUS,
   notificationShape,
@@ -16,8 +16,8 @@ import {
   statusesShape,
   transactionShape,
 } from './payloads';
-import { keyOf, refundEvent, reportOf, termEvent } from './reports';
-import { readSigned } from './signedData';
+import { subscriptionKeyOf, refundEvent, reportOf, termEvent } from './reports';
+import { readSigned } from './signed-data';
 
 export interface AppStoreSettings {
   bundleId: string;
@@ -67,7 +67,7 @@ export class AppStore implements StoreGateway {
       throw new InvalidReceipt('This server does not accept sandbox purchases.');
     }
 
-    const { latest, status, report } = await this.readStatus(keyOf(bought));
+    const { latest, status, report } = await this.readStatus(subscriptionKeyOf(bought));
     // Calling this lapsed would let the phone finish a purchase that has granted nothing yet.
     if (status !== APPLE_STATUS.active && bought.purchaseDate > latest.purchaseDate) {
       throw new StoreUnavailable(`${NAME} does not list the newest purchase yet`);
