@@ -84,6 +84,29 @@ CREATE TABLE "shelf_items" (
 	CONSTRAINT "shelf_items_product_unique" UNIQUE("user_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "subscription_changes" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"environment" text NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"standing" jsonb NOT NULL,
+	"cause" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"environment" text NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"predecessor_id" text,
+	"record" jsonb NOT NULL,
+	"logged" jsonb NOT NULL,
+	"check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_environment_original_transaction_id_pk" PRIMARY KEY("store","environment","original_transaction_id")
+);
+--> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -118,6 +141,8 @@ ALTER TABLE "routine_steps" ADD CONSTRAINT "routine_steps_user_id_users_id_fk" F
 ALTER TABLE "routine_steps" ADD CONSTRAINT "routine_steps_shelf_item_fk" FOREIGN KEY ("user_id","product_id") REFERENCES "public"."shelf_items"("user_id","product_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shelf_items" ADD CONSTRAINT "shelf_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shelf_items" ADD CONSTRAINT "shelf_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_changes" ADD CONSTRAINT "subscription_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remembered_replies" ADD CONSTRAINT "remembered_replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle") text_pattern_ops);--> statement-breakpoint
@@ -129,6 +154,10 @@ CREATE INDEX "scans_user_id_created_at_id_index" ON "scans" USING btree ("user_i
 CREATE INDEX "scans_product_id_user_id_index" ON "scans" USING btree ("product_id","user_id");--> statement-breakpoint
 CREATE INDEX "scans_scored_with_index" ON "scans" USING btree ("scored_with");--> statement-breakpoint
 CREATE INDEX "shelf_items_product_id_index" ON "shelf_items" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "subscription_changes_user_id_id_index" ON "subscription_changes" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_predecessor_id_index" ON "subscriptions" USING btree ("predecessor_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "remembered_replies_expires_at_index" ON "remembered_replies" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");
