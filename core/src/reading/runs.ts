@@ -1,0 +1,110 @@
+import { hasLeadIn, isCode, isNameLike, isProse } from './appearance';
+import { countKnown, LIST_SIZE, type Block } from './blocks';
+import type { Lexicon } from './lexicon';
+import type { Segment } from './segment';
+import { Gap } from './tokenise';
+
+const WEIGHT = { name: 1, unknown: 0, mention: -0.5, prose: -0.9, newSentence: -1 };
+/** A run ends once its score has fallen this far from its peak. */
+const PATIENCE = 6;
+
+/** Weighs each segment as evidence of a list. A name in a sentence of prose is only a mention. */
+function weigh({ segments, kind }: Block, lexicon: Lexicon): number[] {
+  const weights: number[] = [];
+  for (let from = 0; from < segments.length;) {
+    let to = from + 1;
+    while ((segments[to]?.gap ?? Gap.Line) < Gap.Line) to++;
+    const sentence = segments.slice(from, to);
+    const prose = sentence.map((segment) => isProse(segment, lexicon));
+    const firstProse = prose.indexOf(true);
+    const known = countKnown(sentence);
+    const opensAsList =
+      firstProse > 0 &&
+      countKnown(sentence.slice(0, firstProse)) >= (from === 0 && kind !== 'plain' ? 1 : 3);
+    const isIntroduced =
+      sentence.slice(0, 2).some(hasLeadIn) &&
+      !sentence.some(({ ingredient }) => ingredient === lexicon.water);
+    const isList =
+      firstProse < 0 ||
+      opensAsList ||
+      known >= (isIntroduced ? 2 * LIST_SIZE : LIST_SIZE - 1) ||
+      (from === 0 && kind !== 'plain' && known > 1 && !isIntroduced);
+    sentence.forEach((segment, index) => {
+      if (segment.ingredient)
+        weights.push(
+          isList || segment.words.some(({ dosed }) => dosed && kind === 'active')
+            ? WEIGHT.name
+            : WEIGHT.mention,
+        );
+      else if (prose[index] || !isList)
+        weights.push(
+          WEIGHT.prose +
+            (index === 0 && segment.gap >= Gap.Stop && sentence.length > 1
+              ? WEIGHT.newSentence
+              : 0),
+        );
+      else weights.push(WEIGHT.unknown);
+    });
+    from = to;
+  }
+  return weights;
+}
+
+function commonestGap(segments: Segment[]): Gap | undefined {
+  const counts = new Map<Gap, number>();
+  for (const { gap } of segments.slice(1)) counts.set(gap, (counts.get(gap) ?? 0) + 1);
+  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+/** Unknown items at either end belong to the list when they are separated as its items are. */
+function widen(
+  block: Block,
+  weights: number[],
+  from: number,
+  to: number,
+  lexicon: Lexicon,
+): Segment[] {
+  const { segments } = block;
+  const usualGap = commonestGap(segments.slice(from, to));
+  const belongs = (at: number, gap: Gap | undefined) => {
+    const segment = segments[at];
+    if (!segment || weights[at] !== WEIGHT.unknown || (isCode(segment) && gap !== Gap.Comma))
+      return false;
+    if (
+      isCode(segment) &&
+      segment.words.every(({ key }) => key.length < 3 || /\d/.test(key)) &&
+      segment.suggestions.length === 0
+    )
+      return false;
+    if (
+      gap === Gap.Comma ||
+      gap === Gap.And ||
+      (gap === (usualGap ?? gap) && gap !== undefined && gap >= Gap.Slash)
+    )
+      return true;
+    return gap !== undefined && gap < Gap.Line && isNameLike(segment, lexicon);
+  };
+  while (belongs(from - 1, segments[from]?.gap)) from--;
+  while (belongs(to, segments[to]?.gap)) to++;
+  return segments.slice(from, to);
+}
+
+/** The stretches of a block that are lists of ingredients and not pack text. */
+export function findRuns(block: Block, lexicon: Lexicon): Segment[][] {
+  const weights = weigh(block, lexicon);
+  const runs: Segment[][] = [];
+  for (let from = weights.indexOf(WEIGHT.name); from >= 0;) {
+    let to = from;
+    for (
+      let at = from, score = 0, peak = 0;
+      at < weights.length && score >= 0 && score > peak - PATIENCE;
+      at++
+    ) {
+      score += weights[at] ?? 0;
+      if (score > peak) [peak, to] = [score, at + 1];
+    }
+    runs.push(widen(block, weights, from, to, lexicon));
+    from = weights.indexOf(WEIGHT.name, to);
+  }
+  return runs;
+}
