@@ -1,6 +1,6 @@
 import type { Subscription, Verification } from '@porescore/core/contract/subscriptions';
 import { isPremium } from '@porescore/core/allowance';
-import type { Billing, Receipt } from '../../device/billing/types';
+import type { Billing, Receipt } from '@/device/billing/types';
 import { ConnectionLost, isTemporary, Refusal } from '../errors';
 import type { ReceiptOutbox } from './receiptOutbox';
 
@@ -31,8 +31,9 @@ interface Dependencies {
   now(): number;
 }
 
-/** How long an unconfirmed receipt may keep the member's other writes waiting. */
-const HOLD_QUEUE_MS = 60 * 60 * 1000;
+/** How long an unconfirmed receipt may keep queued scans waiting. */
+const HOLD_SCANS_MS = 60 * 60 * 1000;
+const REFRESH_EVERY_MS = 5 * 60 * 1000;
 
 /** For steps that may fail without harm, because the store offers the receipt again. */
 const orNothing = (receipts: Promise<Receipt[]>) => receipts.catch((): Receipt[] => []);
@@ -42,6 +43,7 @@ const ignore = () => undefined;
 export class Purchases {
   /** Not worth sending again unasked. */
   private readonly answered = new Set<string>();
+  private refreshAt = 0;
 
   constructor(private readonly using: Dependencies) {}
 
@@ -95,13 +97,20 @@ export class Purchases {
    * Runs at launch, on reconnecting and on coming to the front. Rejects while queued scans
    * should wait, since the server would count them against the free limit.
    */
-  async catchUp(hasPremium: boolean): Promise<void> {
-    const { billing, outbox, now } = this.using;
+  async catchUp({ hasPremium, autoRenews }: { hasPremium: boolean; autoRenews: boolean }) {
+    const { billing, server, outbox, now } = this.using;
     const owned = hasPremium ? [] : await orNothing(billing.owned());
     const delivery = await this.deliver(this.unanswered([...(await this.waiting()), ...owned]));
-    if (delivery !== 'unconfirmed') return;
-    const saved = await outbox.list();
-    if (saved.some(({ savedAt }) => now() - savedAt < HOLD_QUEUE_MS)) throw new ConnectionLost();
+    if (delivery === 'unconfirmed') {
+      const saved = await outbox.list();
+      if (saved.some(({ savedAt }) => now() - savedAt < HOLD_SCANS_MS)) throw new ConnectionLost();
+    }
+
+    // It may have renewed in a store that this phone cannot ask.
+    if (!delivery && !hasPremium && autoRenews && now() >= this.refreshAt) {
+      this.refreshAt = now() + REFRESH_EVERY_MS;
+      await server.refresh().catch(ignore);
+    }
   }
 
   private unanswered(receipts: Receipt[]): Receipt[] {

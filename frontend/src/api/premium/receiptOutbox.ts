@@ -1,4 +1,4 @@
-import type { Receipt } from '../../device/billing/types';
+import type { Receipt } from '@/device/billing/types';
 
 export interface ReceiptStorage {
   get<T>(key: string): Promise<T | null>;

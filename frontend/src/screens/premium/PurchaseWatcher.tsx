@@ -1,3 +1,8 @@
-import type { FC } from 'react';
+import { useKeepNotes } from '@/api/premium/notes';
+import { useSendReceipts } from '@/api/premium/shop';
 
-export const PurchaseWatcher: FC = () => null;
+export function PurchaseWatcher() {
+  useSendReceipts();
+  useKeepNotes();
+  return null;
+}

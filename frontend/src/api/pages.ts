@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+import { serverUrl } from './client';
+
+export type PublicPage = 'terms' | 'privacy' | 'support' | 'delete-account';
+
+/** Opens one of the server's public pages in the browser. */
+export function openPage(page: PublicPage): void {
+  void Linking.openURL(`${serverUrl}/${page}`);
+}
