@@ -3,6 +3,7 @@ import { registerAccounts } from './api/accounts';
 import { registerCommunity } from './api/community';
 import { registerHealth } from './api/health';
 import { registerIngredients } from './api/ingredients';
+import { registerLegalPages } from './api/legal';
 import { registerProducts } from './api/products';
 import { registerScans } from './api/scans';
 import { registerShelf } from './api/shelf';
@@ -24,6 +25,7 @@ const FEATURES: ((api: Api) => void | Promise<void>)[] = [
   registerProducts,
   registerScans,
   registerSubscriptions,
+  registerLegalPages,
   registerShelf,
 ];
 

@@ -47,6 +47,10 @@ member
   .command('reset-password <email>')
   .description('print a new password for a member, and end their sessions')
   .action(async (email) => (await import('./members')).resetPassword(email));
+member
+  .command('subscription <who>')
+  .description('show a member’s subscriptions and their history; takes an email or a handle')
+  .action(async (who) => (await import('./subscription')).showSubscription(who));
 
 program
   .command('backup <file>')

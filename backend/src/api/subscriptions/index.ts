@@ -4,7 +4,6 @@ import { StoreChecks } from '../../domain/subscriptions/store-checks';
 import { openStores } from '../../domain/subscriptions/store-settings';
 import type { Api } from '../../platform/api';
 import { MINUTE } from '../../platform/time';
-import { registerLegalPages } from '../legal';
 import { serveAppleNotifications } from './notifications';
 import { serveReceipts } from './receipts';
 
@@ -19,5 +18,4 @@ export function registerSubscriptions(api: Api): void {
   api.route(listStores, async () => ({ stores: STORES.filter((store) => stores[store]) }));
   serveReceipts(api, stores, checks);
   serveAppleNotifications(api, stores, checks);
-  registerLegalPages(api);
 }
