@@ -44,6 +44,7 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
