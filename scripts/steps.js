@@ -62,7 +62,15 @@ const STEPS = {
     output: 'dist/porescore.js',
     command: 'npx tsx backend/scripts/build-command.ts',
   },
+  package: { needs: ['web', 'command'] },
 };
+
+/** Without what an outer npm command says of itself, which an inner `npm ci` would obey. */
+function stepEnvironment() {
+  const inherited = /^npm_(package_|config_(global|location|(local_)?prefix|dry_run)$)/;
+  const kept = Object.entries(process.env).filter(([name]) => !inherited.test(name));
+  return { ...Object.fromEntries(kept), ...EXPO_ENV };
+}
 
 function fingerprint(inputs) {
   const hash = createHash('sha256');
@@ -94,7 +102,7 @@ export function runStep(name, done = new Set()) {
 
   // Standard output stays clean for the command that follows, such as `score --json`.
   console.error(`Preparing: ${name}`);
-  const env = { ...process.env, ...EXPO_ENV };
+  const env = stepEnvironment();
   const { status } = spawnSync(command, { cwd: root, env, shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0) process.exit(status ?? 1);
   mkdirSync(stampFolder, { recursive: true });
