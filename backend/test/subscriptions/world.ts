@@ -5,7 +5,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import type { AppOptions } from '../../src/app';
 import { listChanges } from '../../src/domain/subscriptions/queries';
 import { SECOND } from '../../src/platform/time';
-import type { TestMember } from '../support/client';
+import { createClient, type TestMember } from '../support/client';
 import { startTestServer, type TestServer } from '../support/server';
 import type { AppleSubscription } from './stores/apple-subscription';
 import { startFakeAppStore, type FakeAppStore } from './stores/fake-app-store';
@@ -64,6 +64,11 @@ export class World {
   async withServer(options: Partial<AppOptions>, work: (server: TestServer) => Promise<void>) {
     const server = await this.startServer(options);
     await work(server).finally(() => server.close());
+  }
+
+  /** The same member, calling another server. */
+  on(server: TestServer, member: TestMember): TestMember {
+    return { ...member, ...createClient(server.url, member.token) };
   }
 
   deliver(signedPayload: string, server = this.server) {
