@@ -139,6 +139,16 @@ describe('while the App Store cannot answer', () => {
     },
   );
 
+  it('a subscription that it does not know is to be sent again until its receipt runs out', async () => {
+    const member = await world.server.signUp();
+    const sold = world.apple.sell({ buyerId: member.id });
+    const receipt = await sold.receipt();
+    world.apple.forget(sold);
+    expect((await verify(member, 'apple', receipt)).status).toBe(503);
+    world.wait(30 * DAY);
+    expect((await verify(member, 'apple', receipt)).body.purchase).toBe('lapsed');
+  });
+
   it('a purchase that it does not list yet is to be sent again, not called lapsed', async () => {
     const { member, sold } = await world.appleSubscriber();
     world.wait(40 * DAY);

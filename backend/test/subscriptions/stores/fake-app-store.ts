@@ -86,6 +86,7 @@ export async function startFakeAppStore(folder: string, now: () => Date) {
       subscriptions.set(subscription.id, subscription);
       return subscription;
     },
+    forget: ({ id }: AppleSubscription) => subscriptions.delete(id),
     close: () => server.close(),
   };
 }

@@ -133,11 +133,7 @@ export class Purchases {
     }
 
     const deliveries: Delivery[] = [];
-    for (const receipt of distinct) {
-      const delivery = await this.send(receipt);
-      deliveries.push(delivery);
-      if (delivery === 'unconfirmed') break;
-    }
+    for (const receipt of distinct) deliveries.push(await this.send(receipt));
     return DELIVERIES.find((delivery) => deliveries.includes(delivery));
   }
 

@@ -14,9 +14,10 @@ import { refreshMe, useMe } from '../account';
 import { call, callAs } from '../client';
 import { ConnectionLost } from '../errors';
 import { requireNetwork } from '../online';
-import { beforeReplay } from '../sync';
+import { beforeReplay, syncNow } from '../sync';
 import { Purchases, type PurchaseServer } from './purchases';
 import { createReceiptOutbox } from './receiptOutbox';
+import { useSubscription } from './standing';
 
 let chosenBilling: Billing | undefined;
 
@@ -96,4 +97,10 @@ export function useSendReceipts(): void {
       stopListening?.();
     };
   }, [id]);
+
+  const { status, autoRenews } = useSubscription();
+  const isRenewalDue = status === 'expired' && autoRenews;
+  useEffect(() => {
+    if (isRenewalDue) void syncNow();
+  }, [isRenewalDue]);
 }

@@ -33,6 +33,7 @@ export interface AppStoreSettings {
 
 const NAME = 'The App Store';
 const TOKEN_SECONDS = 300;
+const UNKNOWN_TRANSACTION = /"errorCode":\s*(4040005|4040010)\b/;
 
 /** These carry the subscription's latest transaction. */
 const TERM_NOTIFICATIONS = new Set([
@@ -67,7 +68,15 @@ export class AppStore implements StoreGateway {
       throw new InvalidReceipt('This server does not accept sandbox purchases.');
     }
 
-    const { latest, status, report } = await this.readStatus(subscriptionKeyOf(bought));
+    const key = subscriptionKeyOf(bought);
+    const listed = await this.readStatus(key);
+    if (!listed) {
+      // The phone must be able to finish an old transaction that the store has forgotten.
+      if (bought.expiresDate <= this.now().getTime()) return { key, events: [] };
+      throw new StoreUnavailable(`${NAME} does not list the subscription yet`);
+    }
+
+    const { latest, status, report } = listed;
     // Calling this lapsed would let the phone finish a purchase that has granted nothing yet.
     if (status !== APPLE_STATUS.active && bought.purchaseDate > latest.purchaseDate) {
       throw new StoreUnavailable(`${NAME} does not list the newest purchase yet`);
@@ -76,7 +85,9 @@ export class AppStore implements StoreGateway {
   }
 
   async readAgain(key: SubscriptionKey): Promise<StoreReport> {
-    return (await this.readStatus(key)).report;
+    const listed = await this.readStatus(key);
+    if (!listed) throw new StoreUnavailable(`${NAME} does not list the subscription`);
+    return listed.report;
   }
 
   /** Gives nothing for a genuine notification that has no bearing on premium. */
@@ -127,10 +138,11 @@ export class AppStore implements StoreGateway {
       `${host}/inApps/v1/subscriptions/${encodeURIComponent(originalTransactionId)}`,
       { headers: { authorization: `Bearer ${await this.signToken()}` } },
     );
+    if (reply.status === 404 && UNKNOWN_TRANSACTION.test(reply.body)) return undefined;
     const entry = readReply(NAME, reply, statusesShape)
       .data.flatMap((group) => group.lastTransactions)
       .find((last) => last.originalTransactionId === originalTransactionId);
-    if (!entry) throw new StoreUnavailable(`${NAME} does not list the subscription yet`);
+    if (!entry) return undefined;
 
     const [latest, renewal] = await Promise.all([
       this.readTransaction(entry.signedTransactionInfo),
