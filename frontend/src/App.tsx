@@ -4,8 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DataProvider } from '@/api/DataProvider';
 import { Toasts } from '@/components/base';
-import MemberApp from '@/navigation/MemberApp';
+import { CrashBoundary } from '@/components/state/CrashBoundary';
+import { openPaywallAtLimit } from '@/navigation/navigationRef';
+import { SessionSwitch } from '@/navigation/SessionSwitch';
 import { palettes, SchemeContext } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 
@@ -14,7 +17,6 @@ void preventAutoHideAsync();
 export function App() {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  if (!fontsLoaded && !fontError) return null;
   return (
     <SchemeContext value={scheme}>
       <GestureHandlerRootView
@@ -23,7 +25,11 @@ export function App() {
       >
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <MemberApp />
+          <CrashBoundary>
+            <DataProvider onScanLimit={openPaywallAtLimit}>
+              {(fontsLoaded || fontError) && <SessionSwitch />}
+            </DataProvider>
+          </CrashBoundary>
           <Toasts />
         </SafeAreaProvider>
       </GestureHandlerRootView>

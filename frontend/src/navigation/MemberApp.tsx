@@ -1,12 +1,19 @@
+import { useEffect } from 'react';
+import { useMe } from '@/api/account';
+import { SyncNotice } from '@/components/state/SyncNotice';
+import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { cameraRoutes } from '@/screens/camera/routes';
+import { LiveUpdates } from '@/screens/feed/LiveUpdates';
 import { moderationRoutes } from '@/screens/moderation/routes';
 import { peopleRoutes } from '@/screens/people/routes';
+import { PurchaseWatcher } from '@/screens/premium/PurchaseWatcher';
 import { premiumRoutes } from '@/screens/premium/routes';
 import { productRoutes } from '@/screens/product/routes';
 import { reviewRoutes } from '@/screens/review/routes';
 import { scanRoutes } from '@/screens/scan/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
 import { shelfRoutes } from '@/screens/shelf/routes';
+import { keepDraftFor } from '@/store/scanDraft';
 import { Navigator } from './Navigator';
 import { tabPaths, Tabs } from './Tabs';
 
@@ -25,6 +32,21 @@ const routes = {
 
 const nestedPaths = { Tabs: { screens: tabPaths } };
 
+const setupRoutes = {
+  ProfileSetup: { screen: ProfileSetupScreen, path: 'setup', title: 'Set up your profile' },
+};
+
 export default function MemberApp() {
-  return <Navigator routes={routes} home="Tabs" nestedPaths={nestedPaths} />;
+  const { id, handle } = useMe();
+  useEffect(() => keepDraftFor(id), [id]);
+
+  if (handle === null) return <Navigator routes={setupRoutes} home="ProfileSetup" />;
+  return (
+    <>
+      <SyncNotice />
+      <Navigator routes={routes} home="Tabs" nestedPaths={nestedPaths} />
+      <PurchaseWatcher />
+      <LiveUpdates />
+    </>
+  );
 }

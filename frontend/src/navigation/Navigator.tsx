@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -24,9 +25,10 @@ interface NavigatorProps {
   home: keyof AppRoutes;
   /** Paths of the navigators nested in `routes`. */
   nestedPaths?: Record<string, { screens: Record<string, string> }>;
+  initialState?: InitialState;
 }
 
-export function Navigator({ routes, home, nestedPaths }: NavigatorProps) {
+export function Navigator({ routes, home, nestedPaths, initialState }: NavigatorProps) {
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
 
@@ -49,6 +51,7 @@ export function Navigator({ routes, home, nestedPaths }: NavigatorProps) {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={initialState}
       documentTitle={documentTitle}
       onReady={hideSplash}
     >

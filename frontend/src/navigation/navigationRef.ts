@@ -3,3 +3,7 @@ import type { AppRoutes } from './types';
 
 /** For code outside any screen. */
 export const navigationRef = createNavigationContainerRef<AppRoutes>();
+
+export function openPaywallAtLimit() {
+  if (navigationRef.isReady()) navigationRef.navigate('Paywall', { reason: 'limit' });
+}

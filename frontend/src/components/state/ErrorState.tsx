@@ -1,7 +1,6 @@
+import { messageOf } from '@/api/errors';
 import { Button, Notice } from '@/components/base';
 import { EmptyState } from './EmptyState';
-
-const messageOf = (error: unknown) => (error as Error).message;
 
 interface ErrorProps {
   error: unknown;

@@ -1,5 +1,79 @@
-import { Screen } from '@/components/base';
+import { useNavigation } from '@react-navigation/native';
+import type { Choices, LabelReader } from '@porescore/core/reading';
+import { useLabelReader } from '@/api/ingredients';
+import { correctScan, useScan } from '@/api/scans';
+import { Button, Screen } from '@/components/base';
+import { LoadingState, QueryStates } from '@/components/state';
+import type { ScreenProps } from '@/navigation/types';
+import { LabelReport } from '@/screens/product/LabelReport';
+import { useScanDraft } from '@/store/scanDraft';
+import { LabelDifference } from './LabelDifference';
 
-export function ScanResultScreen() {
-  return <Screen title="Scan result">{null}</Screen>;
+type OwnScan = NonNullable<ReturnType<typeof useScan>['data']>;
+
+const TITLE = 'Scan result';
+
+function EditTextButton({ scan }: { scan: OwnScan }) {
+  const navigation = useNavigation();
+  const { ingredientsRaw: text, product } = scan;
+  const draftText = useScanDraft((draft) => draft.text);
+  if (draftText && draftText !== text) return null;
+
+  const edit = () => {
+    useScanDraft.setState({
+      text,
+      list: scan.choices.list ?? 0,
+      name: product.name ?? '',
+      brand: product.brand ?? '',
+      category: product.category,
+    });
+    navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+  };
+  return <Button variant="soft" icon="create-outline" label="Edit the text" onPress={edit} />;
+}
+
+function Result({ scan, reader }: { scan: OwnScan; reader: LabelReader }) {
+  const navigation = useNavigation();
+  const { id, product } = scan;
+  const save = async (choices: Choices) => (await correctScan(id, choices)).outcome !== 'limit';
+  return (
+    <LabelReport
+      title={TITLE}
+      product={product}
+      label={scan}
+      scanId={id}
+      waiting={scan.waiting}
+      reader={reader}
+      saver={{ save }}
+      actions={
+        product.name !== null && (
+          <Button
+            compact
+            variant="plain"
+            label="Reviews"
+            onPress={() => navigation.navigate('Product', { productId: product.id })}
+          />
+        )
+      }
+      notices={(reading) => (
+        <>
+          {reading.band === null && <EditTextButton scan={scan} />}
+          {product.name !== null && !scan.waiting && (
+            <LabelDifference scanId={id} product={product} reader={reader} reading={reading} />
+          )}
+        </>
+      )}
+    />
+  );
+}
+
+export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>) {
+  const scan = useScan(route.params.scanId);
+  const reader = useLabelReader();
+  if (scan.data && reader) return <Result scan={scan.data} reader={reader} />;
+  return (
+    <Screen title={TITLE}>
+      <QueryStates query={scan}>{() => <LoadingState />}</QueryStates>
+    </Screen>
+  );
 }

@@ -1,0 +1,57 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useMemo, useState, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { Button, Card, ConfirmDialog, toast } from '@/components/base';
+import { LabelInput } from '@/components/domain/LabelInput';
+import { clearDraft, setDraftText, useScanDraft } from '@/store/scanDraft';
+
+async function paste() {
+  const text = await getStringAsync().catch(() => '');
+  if (text.trim()) setDraftText(text);
+  else toast.info('Nothing could be pasted. Copy the list, then paste it into the box.');
+}
+
+export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: Ref<TextInput> }) {
+  const text = useScanDraft((draft) => draft.text);
+  const list = useScanDraft((draft) => draft.list);
+  const choices = useMemo(() => ({ list }), [list]);
+  const [isClearing, setIsClearing] = useState(false);
+
+  const action = text ? (
+    <Button
+      compact
+      variant="soft"
+      icon="close"
+      label="Start again"
+      onPress={() => setIsClearing(true)}
+    />
+  ) : (
+    <Button compact variant="soft" icon="clipboard-outline" label="Paste" onPress={paste} />
+  );
+
+  return (
+    <Card title="Ingredients" accessory={action}>
+      <LabelInput
+        hideLabel
+        ref={inputRef}
+        text={text}
+        choices={choices}
+        error={error}
+        onChangeText={setDraftText}
+        onChooseList={(chosen) => useScanDraft.setState({ list: chosen })}
+      />
+      <ConfirmDialog
+        destructive
+        visible={isClearing}
+        title="Start again?"
+        message="This clears the ingredient list, the name and the brand."
+        confirmLabel="Clear"
+        onCancel={() => setIsClearing(false)}
+        onConfirm={() => {
+          clearDraft();
+          setIsClearing(false);
+        }}
+      />
+    </Card>
+  );
+}

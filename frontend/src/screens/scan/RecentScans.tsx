@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
+import { useMyScans } from '@/api/scans';
+import { Button, Card } from '@/components/base';
+import { Disclaimer } from '@/components/domain/Disclaimer';
+import { ProductRow } from '@/components/domain/ProductRow';
+import { formatDate } from '@/lib/dates';
+
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 10;
+
+export function RecentScans() {
+  const navigation = useNavigation();
+  // Deferred, so that adding a row here never holds up the result that is opening.
+  const scans = useDeferredValue(useMyScans());
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (scans.length === 0) return null;
+  return (
+    <>
+      <Card title="Recent scans" gap="lg">
+        {scans.slice(0, shown).map((scan) => (
+          <ProductRow
+            key={scan.id}
+            product={scan.product}
+            score={scan}
+            detail={scan.waiting ? 'Waiting to sync' : formatDate(scan.createdAt)}
+            onPress={() => navigation.navigate('ScanResult', { scanId: scan.id })}
+          />
+        ))}
+        {scans.length > shown && (
+          <Button
+            compact
+            variant="soft"
+            label="Show more"
+            onPress={() => setShown(shown + MORE_SHOWN)}
+          />
+        )}
+      </Card>
+      <Disclaimer />
+    </>
+  );
+}
