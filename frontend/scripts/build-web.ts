@@ -1,10 +1,35 @@
 import { execSync } from 'node:child_process';
-import { copyFileSync, existsSync } from 'node:fs';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildServiceWorker } from './service-worker';
+
+const COMPRESSIBLE = /\.(m?js|ttf|wasm)$/;
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 const frontend = fileURLToPath(new URL('..', import.meta.url));
-const run = (command: string) => execSync(command, { cwd: frontend, stdio: 'inherit' });
+const exported = join(frontend, '../dist/web');
 
-run('npx expo export --platform web --output-dir ../dist/web');
-copyFileSync(`${frontend}generated/text-licence.txt`, `${frontend}../dist/web/font-licence.txt`);
-if (existsSync(`${frontend}scripts/service-worker.ts`)) run('npx tsx scripts/service-worker.ts');
+/** The server sends these copies to browsers that accept them. */
+async function compress(path: string) {
+  const content = await readFile(path);
+  await writeFile(`${path}.gz`, await promisify(gzip)(content));
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI));
+}
+
+async function buildWeb() {
+  execSync('npx expo export --platform web --output-dir ../dist/web', {
+    cwd: frontend,
+    stdio: 'inherit',
+  });
+  await copyFile(join(frontend, 'generated/text-licence.txt'), join(exported, 'font-licence.txt'));
+  await buildServiceWorker(exported);
+  const files = await readdir(exported, { recursive: true });
+  await Promise.all(
+    files.filter((name) => COMPRESSIBLE.test(name)).map((name) => compress(join(exported, name))),
+  );
+}
+
+void buildWeb();

@@ -43,8 +43,8 @@ export default function MemberApp() {
   if (handle === null) return <Navigator routes={setupRoutes} home="ProfileSetup" />;
   return (
     <>
-      <SyncNotice />
       <Navigator routes={routes} home="Tabs" nestedPaths={nestedPaths} />
+      <SyncNotice />
       <PurchaseWatcher />
       <LiveUpdates />
     </>

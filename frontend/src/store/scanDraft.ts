@@ -13,7 +13,7 @@ export interface ScanDraft {
 }
 
 const EMPTY: ScanDraft = { text: '', list: 0, name: '', brand: '', category: 'skincare' };
-const keyOf = (memberId: string) => `draft:${memberId}`;
+const keyOf = (memberId: string) => `member/${memberId}/draft`;
 
 export const useScanDraft = create<ScanDraft>(() => EMPTY);
 

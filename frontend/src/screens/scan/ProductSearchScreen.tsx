@@ -14,7 +14,7 @@ function Results({
   const search = useProductSearch(words);
   return (
     <QueryStates query={search}>
-      {(products) =>
+      {({ items: products }) =>
         products.length === 0 ? (
           <EmptyState
             icon="flask-outline"

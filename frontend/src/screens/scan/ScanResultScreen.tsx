@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Choices, LabelReader } from '@porescore/core/reading';
 import { useLabelReader } from '@/api/ingredients';
-import { correctScan, useScan } from '@/api/scans';
+import { correctScan, useScan, type ScanView } from '@/api/scans';
 import { Button, Screen } from '@/components/base';
 import { LoadingState, QueryStates } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
@@ -9,11 +9,9 @@ import { LabelReport } from '@/screens/product/LabelReport';
 import { useScanDraft } from '@/store/scanDraft';
 import { LabelDifference } from './LabelDifference';
 
-type OwnScan = NonNullable<ReturnType<typeof useScan>['data']>;
-
 const TITLE = 'Scan result';
 
-function EditTextButton({ scan }: { scan: OwnScan }) {
+function EditTextButton({ scan }: { scan: ScanView }) {
   const navigation = useNavigation();
   const { ingredientsRaw: text, product } = scan;
   const draftText = useScanDraft((draft) => draft.text);
@@ -32,7 +30,7 @@ function EditTextButton({ scan }: { scan: OwnScan }) {
   return <Button variant="soft" icon="create-outline" label="Edit the text" onPress={edit} />;
 }
 
-function Result({ scan, reader }: { scan: OwnScan; reader: LabelReader }) {
+function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
   const navigation = useNavigation();
   const { id, product } = scan;
   const save = async (choices: Choices) => (await correctScan(id, choices)).outcome !== 'limit';

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { brandSchema, productNameSchema } from '@porescore/core/contract/products';
+import { refreshMe } from '@/api/account';
 import { loadLabelReader } from '@/api/ingredients';
 import { submitScan, useScanAllowance } from '@/api/scans';
 import { problemWith } from '@/lib/labels';
@@ -48,7 +49,11 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
   }
 
   function submit() {
-    if (atLimit) return openPaywall();
+    if (atLimit) {
+      // Premium may have been bought on another device, which the Paywall then shows.
+      void Promise.allSettled([refreshMe()]);
+      return openPaywall();
+    }
     if (isSubmitting.current) return;
     isSubmitting.current = true;
     void score()
