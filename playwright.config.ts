@@ -3,7 +3,6 @@ import { PHONE, launchOptions } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './backend/test/support/global-setup.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: !!process.env.CI,

@@ -1,11 +1,12 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { TestMember } from '../../backend/test/support/client';
-import { startTestServer, type TestServer } from '../../backend/test/support/server';
 import { openAs } from './app';
+import { startTestServer, type TestServer } from './server';
 
 export { PASSWORD, type TestMember } from '../../backend/test/support/client';
 export { expectAccessible } from './accessibility';
 export * from './app';
+export * from './server';
 export { expect };
 
 interface Fixtures {
