@@ -1,0 +1,63 @@
+import { expose, proxy, wrap } from 'comlink';
+import { createEngine, LONGEST_SIDE, readPhoto, Spelling, startNetworks } from '../src';
+import type { Networks, PhotoOutcome, Pixels } from '../src';
+import type { Assets } from './assets';
+import { unzip } from './unzip';
+
+const bytesOf = async (blob: Blob) => new Uint8Array(await unzip(blob).arrayBuffer());
+
+/** Decoding applies the photo's EXIF orientation. Null if it is not a readable image. */
+async function toPixels(photo: Blob): Promise<Pixels | null> {
+  const bitmap = await createImageBitmap(photo).catch(() => null);
+  if (!bitmap) return null;
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(bitmap.width, bitmap.height));
+  const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const { data } = context.getImageData(0, 0, width, height);
+  canvas.width = 0;
+  return { data, width, height };
+}
+
+/** One worker reads photos, and hands the networks' share of the work to the others. */
+const roles = {
+  async runNetworks(assets: Assets) {
+    return proxy(
+      await startNetworks({
+        runtime: await bytesOf(assets.runtime),
+        detector: await bytesOf(assets.detector),
+        recogniser: await bytesOf(assets.recogniser),
+      }),
+    );
+  },
+
+  async readPhotos(assets: Assets) {
+    const spelling = new Spelling((await unzip(assets.names).text()).split('\n'));
+    const workers: Networks[] = [];
+    let currentJob = 0;
+    return proxy({
+      addWorker: (port: MessagePort) => void workers.push(wrap<Networks>(port)),
+      cancel: () => void currentJob++,
+      async read(
+        photo: Blob,
+        wholePack: boolean,
+        onProgress: (fraction: number) => void,
+      ): Promise<PhotoOutcome> {
+        const job = ++currentJob;
+        const pixels = await toPixels(photo);
+        if (!pixels) return { fault: 'corrupt' };
+        const engine = createEngine(workers, spelling, () => job !== currentJob);
+        return readPhoto(engine, pixels, { wholePack, onProgress });
+      },
+    });
+  },
+};
+
+export type Roles = typeof roles;
+
+expose(roles);

@@ -1,0 +1,60 @@
+// Writes the recogniser as scripts that a page can load from anywhere, file:// included.
+import { createHash } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { INGREDIENT_NAMES, loadModels } from '../node';
+
+const PART_BYTES = 750_000;
+const WASM_PAGE_BYTES = 65_536;
+const MEMORY_CAP_BYTES = 512 * 2 ** 20;
+
+const workspace = join(import.meta.dirname, '..');
+const folder = join(workspace, '../frontend/public/ocr');
+
+async function bundleWorker(): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [join(workspace, 'browser/worker.ts')],
+    bundle: true,
+    minify: true,
+    write: false,
+    target: 'es2022',
+    // The runtime builds an address from this, which it never uses: it is given its binary.
+    define: { 'import.meta.url': '"file:///"' },
+  });
+  // The runtime reserves 4 GB, which iOS is reported to refuse.
+  const [before, after, ...more] = outputFiles[0]!.text.split('maximum:65536');
+  if (!after || more.length > 0) throw new Error('The runtime’s memory limit has moved.');
+  return `${before}maximum:${MEMORY_CAP_BYTES / WASM_PAGE_BYTES}${after}`;
+}
+
+/** Parts are named by their content, so a cached one is never stale. */
+async function writeParts(name: string, content: string | Uint8Array): Promise<string[]> {
+  const zipped = gzipSync(content);
+  const files: string[] = [];
+  for (let start = 0; start < zipped.length; start += PART_BYTES) {
+    const part = zipped.subarray(start, start + PART_BYTES);
+    const file = `${name}-${createHash('sha256').update(part).digest('hex').slice(0, 16)}.js`;
+    await writeFile(
+      join(folder, file),
+      `document.currentScript.base64="${part.toString('base64')}"`,
+    );
+    files.push(file);
+  }
+  return files;
+}
+
+const contents = {
+  worker: await bundleWorker(),
+  names: INGREDIENT_NAMES.join('\n'),
+  ...(await loadModels()),
+};
+
+await rm(folder, { recursive: true, force: true });
+await mkdir(folder, { recursive: true });
+const manifest: Record<string, string[]> = {};
+for (const [name, content] of Object.entries(contents))
+  manifest[name] = await writeParts(name, content);
+await mkdir(join(workspace, 'generated'), { recursive: true });
+await writeFile(join(workspace, 'generated/manifest.json'), JSON.stringify(manifest));

@@ -1,0 +1,121 @@
+import { decode } from './decoding';
+import { detectText, lineDirection, type TextMap } from './detection';
+import type { Engine } from './engine';
+import { flatten } from './flattening';
+import { quantile, sum, type Point } from './numbers';
+import { turn, type Pixels } from './pixels';
+import { toStrips, widthOf, type Strip } from './strips';
+import { traceLines } from './tracing';
+import { boxAround, View, type Box } from './view';
+
+export interface Survey {
+  view: View;
+  strips: Strip[];
+}
+
+const FIRST_LOOK_AREA = 300_000;
+const CLOSE_LOOK_AREA = 800_000;
+/** Heights of a strip, in cells: where the detector parts lines best, and where it starts to fail. */
+const BEST_HEIGHT = 24;
+const LEAST_HEIGHT = 19;
+const MOST_CRUMBS = 0.1;
+const QUARTER = Math.PI / 2;
+const LEVEL_WITHIN = (4 * Math.PI) / 180;
+
+const areaOf = (box: Box) => (box.right - box.left) * (box.bottom - box.top);
+const stripsIn = (map: TextMap) => toStrips(traceLines(map), map.cell);
+
+async function firstLook(engine: Engine, photo: Pixels) {
+  const { width, height } = photo;
+  const view = new View(photo);
+  const cell = Math.max(
+    Math.sqrt((width * height) / FIRST_LOOK_AREA),
+    width / 1280,
+    height / 1280,
+    0.5,
+  );
+  return { view, map: await detectText(engine, view, view.bounds, cell) };
+}
+type Look = Awaited<ReturnType<typeof firstLook>>;
+
+/** Where the detector half fails, it leaves crumbs between the lines that it did find. */
+function isRagged(strips: Strip[]): boolean {
+  const usual = quantile(strips, 0.5, ({ height }) => height, widthOf);
+  return strips.filter(({ height }) => height < 0.6 * usual).length > MOST_CRUMBS * strips.length;
+}
+
+function boxAroundText(map: TextMap, level: View): Box {
+  const points: Point[] = [];
+  map.chances.forEach((chance, index) => {
+    if (chance < 0.2) return;
+    const x = map.left + (index % map.width) * map.cell;
+    points.push(level.fromPhoto({ x, y: map.top + Math.floor(index / map.width) * map.cell }));
+  });
+  if (points.length === 0) return level.bounds;
+  const { left, top, right, bottom } = boxAround(points);
+  const margin = 24 * map.cell;
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+/** Looks again, level and closer, if the print is tilted, small or unclear at first look. */
+async function findStrips(engine: Engine, { view, map }: Look): Promise<Survey> {
+  const direction = lineDirection(map);
+  const tilt = direction - Math.round(direction / QUARTER) * QUARTER;
+  const strips = stripsIn(map);
+  const smallPrint = quantile(strips, 0.25, ({ height }) => height, widthOf);
+  const isLevel = Math.abs(tilt) < LEVEL_WITHIN;
+  const isClear = !isRagged(strips);
+  if (isLevel && isClear && smallPrint >= LEAST_HEIGHT * map.cell) return { view, strips };
+
+  const level = isLevel ? view : view.tilted(tilt);
+  const box = boxAroundText(map, level);
+  const finest = Math.max(Math.sqrt(areaOf(box) / CLOSE_LOOK_AREA), map.cell / 3);
+  const cell = Math.max(finest, Math.min(smallPrint / BEST_HEIGHT, map.cell / (isClear ? 1 : 1.5)));
+  return { view: level, strips: stripsIn(await detectText(engine, level, box, cell)) };
+}
+
+/** Reads the middle of the longest lines, and reads them inverted too unless they are clear. */
+async function isUpsideDown(engine: Engine, { view, strips }: Survey): Promise<boolean> {
+  const slenderness = (strip: Strip) => widthOf(strip) / strip.height;
+  const samples = [...strips]
+    .sort((a, b) => slenderness(b) - slenderness(a))
+    .slice(0, 6)
+    .map((strip) => {
+      const trim = Math.max(0, widthOf(strip) - 4 * strip.height) / 2;
+      return flatten(view, { ...strip, left: strip.left + trim, right: strip.right - trim });
+    });
+  const legibility = (lines: typeof samples) =>
+    Promise.all(
+      lines.map(async (line) => {
+        const { text, confidence } = decode(await engine.recognise(line), engine.spelling);
+        return text.length < 4 ? 0 : confidence ** 4;
+      }),
+    );
+  const upright = await legibility(samples.slice(0, 3));
+  if (upright.filter((score) => score > 0.85).length >= 2) return false;
+  upright.push(...(await legibility(samples.slice(3))));
+  for (const { data, width, height } of samples) {
+    for (let plane = 0; plane < 3; plane++) {
+      data.subarray(plane * width * height, (plane + 1) * width * height).reverse();
+    }
+  }
+  return sum(await legibility(samples)) > 1.2 * sum(upright);
+}
+
+async function surveyUpright(engine: Engine, look: Look): Promise<Survey> {
+  const found = await findStrips(engine, look);
+  if (!(await isUpsideDown(engine, found))) return found;
+  return findStrips(engine, await firstLook(engine, turn(look.view.photo, 2)));
+}
+
+/**
+ * The lines that run the way most of the print does, then, if asked, those that run across it.
+ * The photo is turned pixel for pixel, so that it reads the same whichever way up it was taken.
+ */
+export async function* surveys(engine: Engine, photo: Pixels): AsyncGenerator<Survey> {
+  const asTaken = await firstLook(engine, photo);
+  const isSideways = Math.abs(lineDirection(asTaken.map)) > QUARTER / 2;
+  if (!isSideways) yield surveyUpright(engine, asTaken);
+  yield surveyUpright(engine, await firstLook(engine, turn(photo, 1)));
+  if (isSideways) yield surveyUpright(engine, asTaken);
+}
