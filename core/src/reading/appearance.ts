@@ -1,26 +1,27 @@
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
 import { isSystematic } from './spelling';
-import { LEAD_INS, PROSE_WORDS, QUALIFIERS } from './wordLists';
-
-/** What an unknown segment looks like. */
+import { LEAD_INS, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, QUALIFIERS } from './wordLists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
 const CHEMICAL_ENDING = /[a-z]{3}(?:yl|ate|ide|ol|one|ene|ane|ium|ose|in|polymer)$/;
+const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
+const RARELY = 0.08;
+
+export const firstKey = ({ words }: Segment) => words[0]?.key ?? '';
+export const lastKey = ({ words }: Segment) => words[words.length - 1]?.key ?? '';
 
 export function isNameLike({ words }: Segment, { vocabulary }: Lexicon): boolean {
-  const familiar = words.filter(
-    ({ key }) =>
-      (key.length > 2 && vocabulary.has(key) && !/^\d/.test(key)) || CHEMICAL_ENDING.test(key),
+  const long = words.filter(({ key }) => key.length > 2);
+  const familiar = long.filter(
+    ({ key }) => (vocabulary.has(key) && !/^\d/.test(key)) || CHEMICAL_ENDING.test(key),
   );
-  return (
-    familiar.length * 2 >= words.filter(({ key }) => key.length > 2).length && familiar.length > 0
-  );
+  return familiar.length > 0 && familiar.length * 2 >= long.length;
 }
 
 /** A batch number, a size or a stray letter. */
 export const isCode = ({ words, ingredient, marker }: Segment) =>
-  !ingredient && !marker && words.every(({ key }) => /^[a-z]{0,3}$|\d\d/.test(key));
+  !ingredient && !marker && words.every(({ key }) => /^[a-z]{0,2}$|^\d$|\d\d/.test(key));
 
 export function isProse(segment: Segment, lexicon: Lexicon): boolean {
   const { words, ingredient, marker } = segment;
@@ -36,20 +37,23 @@ export function isProse(segment: Segment, lexicon: Lexicon): boolean {
 export const hasLeadIn = ({ words, ingredient }: Segment) =>
   !ingredient && words.some(({ key }) => LEAD_INS.has(key));
 
-const RARELY = 0.08;
-
-/** A word that names rarely end with, such as "sodium" or "hydrogenated". */
+/** A word that names rarely end with, such as "sodium", "hydrogenated" or a genus. */
 export function needsMore(key: string, { vocabulary }: Lexicon): boolean {
   const use = vocabulary.get(key);
-  if (!use) return /(?:yl|ed|ic|ium|oxy|eth)$/.test(key);
+  if (!use) return MODIFIER_ENDING.test(key);
   return use.last <= use.total * RARELY;
 }
 
-/** A word that names rarely start with, such as "acid" or "esters". */
+/** Such a word that changes what follows it, which a plant's name does not. */
+export const isModifier = (key: string, lexicon: Lexicon) =>
+  MODIFIER_ENDING.test(key) && needsMore(key, lexicon);
+
+/** A word that names end with but rarely start with, such as "acid" or "esters". */
 export function continuesName(key: string, { vocabulary }: Lexicon): boolean {
+  if (PLANT_FORMS.has(key) || PLANT_PARTS.has(key)) return true;
   const use = vocabulary.get(key);
-  if (!use) return /^\d{1,3}$/.test(key) || (isSystematic(key) && /(?:ate|ide)$/.test(key));
-  return use.first <= use.total * RARELY;
+  if (!use) return isSystematic(key) && /(?:ate|ide)$/.test(key);
+  return use.total > 2 && use.first <= use.total * RARELY && use.last > use.total / 4;
 }
 
 /** A word that names mostly end with, such as "extract". */

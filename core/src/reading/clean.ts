@@ -4,7 +4,7 @@ import { decodeHTML } from 'entities';
 export const PADDING = '\0';
 
 const UNUSUAL = /&#?\w{2,8};|<\/?(?:br|p|b|i|u|em|strong|div|span|ul|li) ?\/?>|\r\n?|[^\n -~]/gi;
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff\ufffd]|[\u0300-\u036f]/g;
+const INVISIBLE = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff\ufffd]/g;
 const LINE_TAG = /^<\/?(?:br|p|div|li)/i;
 
 const PLAIN_FORMS: [RegExp, string][] = [
@@ -20,7 +20,7 @@ const PLAIN_FORMS: [RegExp, string][] = [
   [/[ıİ]/, 'i'],
   [/[øØ]/, 'o'],
   [/[łŁ]/, 'l'],
-  [/[\u0080-\u00bf×÷\u2000-\u2bff\u3000-\u303f\ud800-\uf8ff\ufe00-\ufe0f]/, ' '],
+  [/[\ufe00-\ufe0f\u0080-\u00bf×÷\u2000-\u2bff\u3000-\u303f\ud800-\uf8ff]/, ' '],
 ];
 
 const SPELT_OUT: Record<string, string> = {

@@ -18,9 +18,9 @@ const MOST_COMMON_NAME_WORDS = 3;
 /** A plant ingredient that the table lacks: recognised, with no rating on record. */
 export const isUnlistedPlant = ({ id }: NamedIngredient) => id.startsWith(UNLISTED_PREFIX);
 
-function unlistedPlant(name: string): NamedIngredient {
+export function unlistedPlant(name: string): NamedIngredient {
   return {
-    id: UNLISTED_PREFIX + name.replace(/ /g, '-'),
+    id: UNLISTED_PREFIX + name.replace(/[ /]/g, '-'),
     inciName: name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase()),
     rating: 0,
     evidence: 'none',
@@ -32,20 +32,31 @@ export const isPlantWord = (word: string) => PLANT_PARTS.has(word) || PLANT_FORM
 export const isBinomial = ({ name }: Species) =>
   /^(?!\w+(?:ed|yl) )\w+ \w+(?:[aeiosx]|um|on|or)\b/.test(name);
 
-/** The species' only flagged ingredient of this form, such as its seed oil for "oil". */
-function flaggedOfForm(species: Species, form: string) {
-  const ofForm = species.ingredients.filter(({ inciName }) =>
-    inciName.toLowerCase().endsWith(` ${form}`),
-  );
-  const flagged = ofForm.filter(isFlagged);
-  return flagged.length === 1 ? flagged[0] : undefined;
+const SEED = /\b(?:seeds?|kernel|nut|bean|pit) /g;
+const SAYS_NOTHING = /^(?:plant|tree|whole)$/;
+
+/** Labels call one oil a seed, kernel or nut oil, or name no part at all. */
+function findFlaggedTwin(species: Species, tail: string[]) {
+  const wanted = tail.join(' ').replace(SEED, '');
+  const twins = species.ingredients.filter((ingredient) => {
+    const ownTail = (plainNames([ingredient.inciName])[0] ?? '').slice(species.name.length + 1);
+    return (
+      isFlagged(ingredient) &&
+      (ownTail.replace(SEED, '') === wanted ||
+        (tail.length === 1 && ownTail.endsWith(` ${wanted}`)))
+    );
+  });
+  return twins.length === 1 ? twins[0] : undefined;
 }
 
 function nameOf(species: Species, tail: string[], lexicon: Lexicon): Omit<PlantReading, 'length'> {
-  const listed = lexicon.names.get(species.key + tail.join(''));
+  const telling = tail.filter((word) => !SAYS_NOTHING.test(word));
+  const listed =
+    lexicon.names.get(species.key + tail.join('')) ??
+    lexicon.names.get(species.key + telling.join(''));
   if (listed) return { ingredient: listed, isCompleted: false };
-  const completed = tail.length === 1 ? flaggedOfForm(species, tail[0] ?? '') : undefined;
-  if (completed) return { ingredient: completed, isCompleted: true };
+  const twin = species.ingredients.some(isFlagged) ? findFlaggedTwin(species, telling) : undefined;
+  if (twin) return { ingredient: twin, isCompleted: true };
   return { ingredient: unlistedPlant([species.name, ...tail].join(' ')), isCompleted: false };
 }
 

@@ -1,10 +1,11 @@
-import type { Ingredient } from '../ingredients';
+import { nameKey, type Ingredient } from '../ingredients';
 import { isFlagged } from '../score';
-import { isProse } from './appearance';
+import { firstKey, isProse } from './appearance';
 import { extendKey } from './clean';
+import { isIndexNumber } from './colours';
 import type { Lexicon } from './lexicon';
 import { isPlantWord, isUnlistedPlant } from './plants';
-import { segment, segmentOf, type Segment } from './segment';
+import { hasFlag, segment, segmentOf, type Segment } from './segment';
 import { settle } from './settle';
 import { differsInMeaning, editsAllowed, isSystematic } from './spelling';
 import { Gap, type Word } from './tokenise';
@@ -25,6 +26,9 @@ export const named = ({ id, inciName, rating, evidence }: NamedIngredient): Name
   evidence,
 });
 
+const isInciName = ({ words, ingredient }: Segment) =>
+  nameKey(keyOfWords(words)) === nameKey(ingredient?.inciName ?? '');
+
 interface Rival {
   ingredient: Ingredient;
   key: string;
@@ -43,7 +47,10 @@ function findRivals(key: string, lexicon: Lexicon): Rival[] {
 
 /** For slips that cross the spaces, as in "Cocamid opyl Betaine", which no single word explains. */
 function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexicon): Rival | null {
-  if (!best || best.edits > editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0))
+  if (
+    !best ||
+    best.edits > Math.min(2, editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0))
+  )
     return null;
   const strange = words.filter(
     (word) => !lexicon.vocabulary.has(word.key) && !best.key.includes(word.key),
@@ -52,8 +59,14 @@ function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexic
     (word) => strange.includes(word) || word.key.length < 4 || best.key.includes(word.key),
   );
   const isBroken = strange.length > 0 || words.some((word) => !lexicon.vocabulary.has(word.key));
+  const isSpacedRight =
+    words.every((word) => strange.includes(word) || lexicon.vocabulary.has(word.key)) &&
+    strange.length === 1 &&
+    best.edits > 1;
   const isOwnName =
-    strange.some((word) => isSystematic(word.key)) || differsInMeaning(key, best.key);
+    isSpacedRight ||
+    strange.some((word) => isSystematic(word.key)) ||
+    differsInMeaning(key, best.key, best.edits);
   return intact && isBroken && !isOwnName && digitsOf(key) === digitsOf(best.key) ? best : null;
 }
 
@@ -75,14 +88,13 @@ function readAside(unknown: Segment, lexicon: Lexicon): Segment[] | null {
 
   // "Decyl Glucoside (Coconut Oil)" tells where a thing comes from, not what it is.
   const host = unknown.words.slice(0, at + 1);
-  const isInciName =
-    keyOfWords(first.words) === first.ingredient.inciName.toLowerCase().replace(/[^a-z0-9]/g, '');
+
   const isChemical = host.some(
     ({ key }) => /(?:ed|yl|ate|ide|ine|ol|ic|esters?|acids?|\d)$/.test(key) && !QUALIFIERS.has(key),
   );
-  if (isFlagged(first.ingredient) && (isChemical || (!isInciName && after.length === 0)))
+  if (isFlagged(first.ingredient) && (isChemical || (!isInciName(first) && after.length === 0)))
     return null;
-  const isGuess = isFlagged(first.ingredient) && !isInciName;
+  const isGuess = isFlagged(first.ingredient) && !isInciName(first);
   return [segmentOf(unknown.words, first.ingredient, first.edits + (isGuess ? 0.5 : 0))];
 }
 
@@ -131,23 +143,34 @@ function review(item: Segment, lexicon: Lexicon): Segment {
   };
 }
 
-/** "Coconut Oil (Hydrogenated)" is not coconut oil. */
-function readTreatment(item: Segment, lexicon: Lexicon): Segment {
+const TREATMENT = /^(?:hydrogenated|hydrolyzed|fractionated|sulfated|saponified|acetylated|free)$/;
+
+/**
+ * Brackets can take a flag away: "Coconut Oil (Hydrogenated)", "Vitamin E (Tocopheryl Acetate)",
+ * and "CI 45410 (Red 28)", whose number two colours share.
+ */
+function checkFlagAgainstAside(item: Segment, lexicon: Lexicon): Segment {
   const aside = item.words[item.words.length - 1]?.aside;
-  const treatment = aside?.find(({ key }) =>
-    /^(?:hydrogenated|hydrolyzed|fractionated|sulfated|saponified|acetylated|free)$/.test(key),
-  );
-  if (!treatment || !item.ingredient || !isFlagged(item.ingredient) || aside?.length !== 1)
+  if (!aside || !item.ingredient || !hasFlag(item)) return item;
+  const key = keyOfWords(item.words);
+  const remark = keyOfWords(aside);
+  if (TREATMENT.test(remark) && !key.includes(remark))
+    return segmentOf(item.words, lexicon.names.get(remark + key) ?? null);
+
+  const [inner, ...rest] = segment(aside, lexicon);
+  if (!inner?.ingredient || inner.edits > 0 || rest.length > 0 || isUnlistedPlant(inner.ingredient))
     return item;
-  if (item.words.some(({ key }) => key === treatment.key)) return item;
-  return segmentOf(item.words, lexicon.names.get(treatment.key + keyOfWords(item.words)) ?? null);
+  const isMoreExact = isIndexNumber(firstKey(item))
+    ? /^(?:red|d|fd)/.test(remark)
+    : !isInciName(item) && isInciName(inner);
+  return isMoreExact ? segmentOf(item.words, inner.ingredient) : item;
 }
 
 /** Looks again at whatever was not read exactly: undoes close calls and gathers suggestions. */
 export function repair(segments: Segment[], lexicon: Lexicon): Segment[] {
   const result: Segment[] = [];
   for (const found of segments) {
-    const item = readTreatment(found, lexicon);
+    const item = checkFlagAgainstAside(found, lexicon);
     const isExact = item.ingredient !== null && item.edits === 0;
     if (
       isExact ||

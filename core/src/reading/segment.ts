@@ -1,5 +1,6 @@
+import { isFlagged } from '../score';
 import { createCandidateFinder, type Candidate } from './candidates';
-import { isDigit } from './clean';
+
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import { Gap, type Word } from './tokenise';
@@ -40,8 +41,18 @@ export function segmentOf(words: Word[], ingredient: NamedIngredient | null, edi
 }
 
 /** The comma of "1,2-Hexanediol". */
-export const isInNumber = (before: Word | undefined, word: Word) =>
-  before !== undefined && isDigit(word.key.charCodeAt(0)) && /(?:^|\D)\d$/.test(before.key);
+export const isInNumber = (before: Word | undefined, word: Word | undefined) =>
+  /^(?:\d \d|n n$)/.test(`${before?.key} ${word?.key}`);
+
+export const hasFlag = ({ ingredient }: Segment) => ingredient !== null && isFlagged(ingredient);
+
+/** One segment of several, read as one of them was, or unknown. */
+export const join = (parts: Segment[], reading: Segment | null) =>
+  segmentOf(
+    parts.flatMap(({ words }) => words),
+    reading?.ingredient ?? null,
+    reading?.edits,
+  );
 
 function cutCost({ gap }: Word): number {
   if (gap >= Gap.And) return 0;

@@ -1,89 +1,93 @@
-import { isFlagged } from '../score';
-import { continuesName, endsName, isCode, isNameLike, isProse, needsMore } from './appearance';
-import { plainNames } from './clean';
-import { isIndexNumber } from './colours';
+import {
+  continuesName,
+  endsName,
+  firstKey,
+  isCode,
+  isModifier,
+  isNameLike,
+  isProse,
+  lastKey,
+  needsMore,
+} from './appearance';
 import type { Lexicon } from './lexicon';
-import { isUnlistedPlant } from './plants';
-import { isInNumber, segmentOf, type Segment } from './segment';
+import { hasFlag, isInNumber, join, segmentOf, type Segment } from './segment';
+import { mergeSynonyms } from './synonyms';
 import { Gap } from './tokenise';
-import { COMPOUND_ENDING, PROSE_WORDS, REMARK_WORDS } from './wordLists';
-
-const firstKey = ({ words }: Segment) => words[0]?.key ?? '';
-const lastKey = ({ words }: Segment) => words[words.length - 1]?.key ?? '';
-const hasFlag = ({ ingredient }: Segment) => ingredient !== null && isFlagged(ingredient);
-
-/** "PEG-8" is a name, and also the start of hundreds of others. */
-const OPEN_ENDED = /^(?:peg|ppg|polyglyceryl) ?\d+$/;
-const isOpenEnded = ({ words }: Segment) =>
-  OPEN_ENDED.test(
-    words
-      .slice(-2)
-      .map(({ key }) => key)
-      .join(' '),
-  );
-
-function join(parts: Segment[], reading: Segment | null): Segment {
-  return segmentOf(
-    parts.flatMap(({ words }) => words),
-    reading?.ingredient ?? null,
-    reading?.edits,
-  );
-}
+import { COMPOUND_ENDING, PLANT_FORMS, PROSE_WORDS, REMARK_WORDS } from './wordLists';
 
 interface Context {
   lexicon: Lexicon;
-  /** The text has lost commas elsewhere, so a missing one is no surprise. */
-  lacksCommas: boolean;
+  /** Places where two whole names meet with no separator. The more, the less a comma is missed. */
+  lostCommas: number;
 }
+
+const isMissingCommas = ({ lostCommas }: Context, name: Segment) =>
+  lostCommas > (hasFlag(name) ? 1 : 0);
+
+/** "PEG-8" is a name, and also the start of hundreds of others. */
+function isOpenEnded({ words }: Segment): boolean {
+  const [stem, number] = words.slice(-2);
+  return /^(?:peg|ppg|polyglyceryl) \d+$/.test(`${stem?.key} ${number?.key}`);
+}
+
+const isBatchCode = (segment: Segment) =>
+  isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
 
 /** Whether unknown words after a name are something else, and not the rest of a longer name. */
 function endsBefore(
   name: Segment,
   unknown: Segment,
   next: Segment | undefined,
-  { lexicon, lacksCommas }: Context,
+  context: Context,
 ): boolean {
+  const { lexicon } = context;
   const first = firstKey(unknown);
+  const last = lastKey(unknown);
+  if (unknown.gap === Gap.Glued || REMARK_WORDS.has(first)) return false;
   if (
-    unknown.gap === Gap.Glued ||
-    unknown.words.slice(0, 2).some(({ key }) => REMARK_WORDS.has(key) && key === first)
+    PROSE_WORDS.has(first) ||
+    isBatchCode(unknown) ||
+    next?.gap === Gap.Colon ||
+    next?.marker === 'ingredients'
   )
-    return false;
-  if (PROSE_WORDS.has(first) || next?.gap === Gap.Colon || next?.marker === 'ingredients')
     return true;
-  if (isCode(unknown) && /\d{4}/.test(unknown.words.map(({ key }) => key).join(''))) return true;
-  if (continuesName(first, lexicon) || isOpenEnded(name)) return false;
+  const isNumber = /^\d+$/.test(first);
+  if (isNumber ? unknown.words.length === 1 : continuesName(first, lexicon)) return false;
+  if (isOpenEnded(name) || (name.words.length === 1 && needsMore(firstKey(name), lexicon)))
+    return false;
   if (isProse(unknown, lexicon) || (unknown.gap === Gap.Wrap && !isNameLike(unknown, lexicon)))
     return true;
-  if (hasFlag(name)) return lacksCommas && !COMPOUND_ENDING.test(lastKey(unknown));
+  if (hasFlag(name) && COMPOUND_ENDING.test(last)) return false;
+  const arePlants =
+    PLANT_FORMS.has(lastKey(name)) && PLANT_FORMS.has(last) && unknown.words.length > 2;
   return (
-    lacksCommas ||
-    (unknown.words.length > 1 &&
-      endsName(lastKey(name), lexicon) &&
-      !COMPOUND_ENDING.test(lastKey(unknown)))
+    isMissingCommas(context, name) ||
+    name.ingredient === lexicon.water ||
+    (arePlants && !hasFlag(name))
   );
 }
 
 /** Whether unknown words before a name are something else, and not the start of a longer name. */
-function startsAfter(unknown: Segment, name: Segment, { lexicon, lacksCommas }: Context): boolean {
+function startsAfter(unknown: Segment, name: Segment, context: Context): boolean {
+  const { lexicon } = context;
+  const first = firstKey(name);
   const last = lastKey(unknown);
   if (name.gap === Gap.Glued) return false;
-  const isPackText =
-    isProse(unknown, lexicon) ||
-    (isCode(unknown) && /\d{4}/.test(unknown.words.map(({ key }) => key).join('')));
-  if (
-    name.ingredient === lexicon.water &&
-    (firstKey(name) === 'aqua' || (isPackText && !PROSE_WORDS.has(last)))
-  )
-    return true;
-  if (isProse(unknown, lexicon))
-    return name.gap === Gap.Wrap && !hasFlag(name) && !needsMore(last, lexicon);
-  if (isPackText) return true;
-  if (needsMore(last, lexicon) || isOpenEnded(unknown)) return false;
-  if (hasFlag(name)) return lacksCommas && (endsName(last, lexicon) || !/\d/.test(last));
-  if (name.words.length === 1 && continuesName(firstKey(name), lexicon))
-    return endsName(last, lexicon);
-  return lacksCommas || endsName(last, lexicon);
+  if (first === 'aqua' || isBatchCode(unknown)) return true;
+  if (isProse(unknown, lexicon)) {
+    const mayStartList =
+      name.ingredient === lexicon.water || (name.gap === Gap.Wrap && !hasFlag(name));
+    return mayStartList && !PROSE_WORDS.has(last);
+  }
+  if (isModifier(last, lexicon) || isOpenEnded(unknown)) return false;
+  const isEnded = endsName(last, lexicon);
+  if (name.words.length === 1 && continuesName(first, lexicon))
+    return isEnded && isMissingCommas(context, name);
+  if (!hasFlag(name)) return isMissingCommas(context, name) || (isEnded && PLANT_FORMS.has(last));
+  return (
+    isMissingCommas(context, name) &&
+    (isEnded || unknown.words.length > 1 || !needsMore(last, lexicon))
+  );
 }
 
 function areApart(
@@ -93,116 +97,96 @@ function areApart(
   context: Context,
 ): boolean {
   const { lexicon } = context;
+  const { gap } = right;
   if (left.marker || right.marker) return true;
-  const [rightWord] = right.words;
   if (
-    right.gap === Gap.Comma &&
+    gap === Gap.Comma &&
     !left.ingredient &&
-    rightWord &&
-    isInNumber(left.words[left.words.length - 1], rightWord)
+    isInNumber(left.words[left.words.length - 1], right.words[0])
   ) {
     return right.ingredient !== null && left.words.length > 1;
   }
-  if (right.gap === Gap.Line && !left.ingredient && hasFlag(right))
-    return !/(?:ed|yl)$/.test(lastKey(left)) && !isOpenEnded(left);
-  if (right.gap === Gap.And)
+  if (gap === Gap.Line && !left.ingredient && hasFlag(right))
+    return !isModifier(lastKey(left), lexicon) && !isOpenEnded(left);
+  if (gap === Gap.And)
     return Boolean(left.ingredient ?? right.ingredient) && !isProse(left, lexicon);
-  if (right.gap >= Gap.Slash) return true;
+  if (gap >= Gap.Slash) return true;
+
   if (left.ingredient && right.ingredient) {
     if (left.ingredient.id === right.ingredient.id) return false;
-    return !isOpenEnded(left) || (context.lacksCommas && !hasFlag(right));
+    return !isOpenEnded(left) || (isMissingCommas(context, right) && !hasFlag(right));
   }
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);
-  return right.gap === Gap.Wrap && isProse(left, lexicon) !== isProse(right, lexicon);
-}
-
-function isTranslationOf(name: Segment, other: Segment, lexicon: Lexicon): boolean {
-  const last = lastKey(other);
-  if (!hasFlag(name) || !lexicon.vocabulary.has(last)) return true;
-  const ingredient = lexicon.names.get(name.words.map(({ key }) => key).join(''));
-  const ownNames = ingredient ? plainNames([ingredient.inciName, ...ingredient.aliases]) : [];
-  return last === lastKey(name) || ownNames.some((ownName) => ownName.split(' ').includes(last));
-}
-
-/** Slashes join synonyms, or the parts of one name, or now and then different ingredients. */
-function settleSlashes(parts: Segment[], lexicon: Lexicon): Segment[] {
-  const known = parts.filter(({ ingredient }) => ingredient);
-  const unknown = parts.filter(({ ingredient }) => !ingredient);
-  const [first] = parts;
-  const last = parts[parts.length - 1];
-  if (!first || !last || known.length === 0) return [join(parts, null)];
-
-  const rank = (part: Segment) =>
-    (part.ingredient && isUnlistedPlant(part.ingredient) ? 4 : 0) +
-    (isIndexNumber(firstKey(part)) ? 2 : 0) +
-    (part.edits > 0 ? 1 : 0);
-  const best = known.reduce((a, b) => (rank(b) < rank(a) ? b : a));
-  const others = known.filter((part) => part.ingredient?.id !== best.ingredient?.id);
-  const rivals = others.filter(
-    (part) =>
-      (rank(part) < 2 && firstKey(part) !== firstKey(best)) ||
-      (hasFlag(part) && !isIndexNumber(firstKey(part))),
+  if (isProse(left, lexicon) || isProse(right, lexicon))
+    return gap === Gap.Wrap && isProse(left, lexicon) !== isProse(right, lexicon);
+  const startsAnew = gap !== Gap.Glued && !continuesName(firstKey(right), lexicon);
+  return (
+    context.lostCommas > 0 &&
+    startsAnew &&
+    left.words.length > 1 &&
+    endsName(lastKey(left), lexicon)
   );
+}
 
-  const isCompound =
-    COMPOUND_ENDING.test(lastKey(last)) &&
-    lastKey(first) !== lastKey(last) &&
-    unknown.length + others.length > 0;
-  const sharesEnding =
-    !first.ingredient &&
-    first.words.length < 3 &&
-    needsMore(lastKey(first), lexicon) &&
-    firstKey(first) !== firstKey(best) &&
-    lexicon.vocabulary.has(lastKey(first));
-  if (isCompound || sharesEnding) return [join(parts, null)];
-  if (rivals.length > 1 || (rivals.length > 0 && unknown.length === 0)) return parts;
-  const isOneIngredient =
-    rivals.length === 0 &&
-    [...unknown, ...others].every((part) => isTranslationOf(best, part, lexicon));
-  return [join(parts, isOneIngredient ? best : null)];
+/** Unknown words may hold several names: divides them after each word that tends to end one. */
+function divide(unknown: Segment, lexicon: Lexicon): Segment[] {
+  const parts: Segment[] = [];
+  let from = 0;
+  unknown.words.forEach(({ key }, index) => {
+    if (index < unknown.words.length - 1 && !endsName(key, lexicon)) return;
+    parts.push(segmentOf(unknown.words.slice(from, index + 1), null));
+    from = index + 1;
+  });
+  return parts;
 }
 
 function countLostCommas(segments: Segment[]): number {
-  return segments.filter((right, index) => {
+  const lost = segments.filter(({ gap, ingredient }, index) => {
     const left = segments[index - 1];
+    const isBare = gap === Gap.Space || gap === Gap.Wrap;
     return (
-      right.gap < Gap.Slash &&
-      right.ingredient &&
+      isBare &&
+      ingredient &&
       left?.ingredient &&
-      left.ingredient.id !== right.ingredient.id &&
+      left.ingredient.id !== ingredient.id &&
       !isOpenEnded(left)
     );
-  }).length;
+  });
+  // A lone long name can be made of shorter ones, and shows nothing about commas.
+  return segments.length > 6 ? lost.length : 0;
 }
 
 /**
  * Decides each boundary that no separator vouches for. A name is cut out of its neighbours only on
  * evidence, since "Coconut Oil" is also a part of "Coconut Oil PEG-10 Esters".
  */
-export function settle(segments: Segment[], lexicon: Lexicon): Segment[] {
-  const context = { lexicon, lacksCommas: countLostCommas(segments) >= 2 };
+export function settle(found: Segment[], lexicon: Lexicon): Segment[] {
+  const context = { lexicon, lostCommas: countLostCommas(found) };
+  const segments =
+    context.lostCommas > 0
+      ? found.flatMap((segment) =>
+          segment.ingredient || segment.marker || isProse(segment, lexicon)
+            ? segment
+            : divide(segment, lexicon),
+        )
+      : found;
   const settled: Segment[] = [];
   segments.forEach((segment, index) => {
     let right = segment;
     for (
       let left;
-      (left = settled[settled.length - 1]) && !areApart(left, right, segments[index + 1], context);
+      (left = settled[settled.length - 1]) &&
+      !isOverlong(left) &&
+      !areApart(left, right, segments[index + 1], context);
     ) {
       settled.pop();
-      const isSame = left.ingredient?.id === right.ingredient?.id;
-      right = join([left, right], isSame ? left : null);
+      right = join([left, right], left.ingredient?.id === right.ingredient?.id ? left : null);
     }
     settled.push(right);
   });
-
-  const result: Segment[] = [];
-  for (let from = 0; from < settled.length;) {
-    let to = from + 1;
-    while (settled[to]?.gap === Gap.Slash && !settled[to]?.marker && !settled[from]?.marker) to++;
-    const parts = settled.slice(from, to);
-    result.push(...(parts.length > 1 ? settleSlashes(parts, lexicon) : parts));
-    from = to;
-  }
-  return result;
+  return mergeSynonyms(settled, lexicon);
 }
+
+/** No name is so long, and joining without end would take quadratic time. */
+const isOverlong = ({ words }: Segment) => words.length > 60;

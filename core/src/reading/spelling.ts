@@ -11,6 +11,7 @@ const ENDING =
   'yl|oyl|ylene|ate|oate|ite|ide|ane|ene|one|an|anol|anal|anoate|anoic|enyl|enol|enal|enoate|ol|al|ic|oic|eth|oxy|amine|amide|amido|ose';
 const SYSTEMATIC = new RegExp(`^(?:(?:${PREFIX}){0,3}(?:${STEM})(?:${ENDING}){1,2}){1,3}$`);
 const MEANINGFUL_ENDING = /(?:ate|ite|ide|ine|one|ene|ane|ol|al|oyl|yl|ic|ose|ase|eth|ium)s?$/;
+const STEM_LETTERS = 4;
 const MEANINGFUL_START = /^(?:di|tri|bi|iso|de|un|n|m|a)$/;
 
 /** Shapes that text recognition confuses, each reduced to one of them. */
@@ -29,7 +30,15 @@ export const looksAlike = (a: string, b: string) => shapeOf(a) === shapeOf(b);
 export const isSystematic = (word: string) => word.length <= 40 && SYSTEMATIC.test(word);
 
 /** Sulfite is no slip for sulfate, nor distearate for stearate. */
-export function differsInMeaning(printed: string, known: string): boolean {
+export function differsInMeaning(printed: string, known: string, edits: number): boolean {
+  // Slips are scattered. Two within a word's first letters make another stem: soyamide, cocamide.
+  if (
+    edits > 1 &&
+    printed.slice(-Math.max(printed.length, known.length) + STEM_LETTERS) ===
+      known.slice(-Math.max(printed.length, known.length) + STEM_LETTERS) &&
+    !known.endsWith(printed)
+  )
+    return true;
   const [shorter, longer] = printed.length < known.length ? [printed, known] : [known, printed];
   const addedStart = longer.endsWith(shorter) ? longer.slice(0, -shorter.length) : '';
   if (MEANINGFUL_START.test(addedStart) && (addedStart.length > 1 || longer === printed))
@@ -57,11 +66,11 @@ export function guessWord(word: string, { vocabulary, wordsNear }: Lexicon): Nei
     const key = word.endsWith('s') ? word.slice(0, -1) : `${word}s`;
     return vocabulary.has(key) ? [{ key, edits: 1 }] : [];
   }
-  const limit = word.length < 7 ? 1 : 2;
+  const limit = word.length < 8 ? 1 : 2;
   const guesses: Neighbour[] = [];
   for (const { key, edits } of wordsNear(word, word.includes('rn') ? 2 : limit)) {
     if (looksAlike(word, key)) guesses.unshift({ key, edits: 0.5 });
-    else if (edits <= limit && !/\d/.test(key) && !differsInMeaning(word, key))
+    else if (edits <= limit && !/\d/.test(key) && !differsInMeaning(word, key, edits))
       guesses.push({ key, edits });
   }
   return guesses.slice(0, MOST_GUESSES);

@@ -46,11 +46,15 @@ function matchEnd(pattern: RegExp, text: string, at: number): number {
   return pattern.test(text) ? pattern.lastIndex : -1;
 }
 
-function classifyGap(between: string, previous: Word): Gap {
-  if (between === ' ' || between === '-') return Gap.Space;
+function classifyGap(between: string, previous: Word, key: string): Gap {
+  if (between === ' ') return Gap.Space;
+  if (between === '-' || between === '') return Gap.Glued;
   if (between === ', ' || between === ',') return Gap.Comma;
   const gap = between.replace(/[^\n,;|:.!?/\\&+ -]/g, '');
-  if (gap.includes(':')) return Gap.Colon;
+  if (gap.includes(':'))
+    return between === ':' && /^\d+$/.test(previous.key) && /^\d$/.test(key)
+      ? Gap.Glued
+      : Gap.Colon;
   if (/[,;]/.test(gap)) return Gap.Comma;
   if (/\n *\n/.test(gap)) return Gap.Paragraph;
   if (/[.!?]/.test(gap) && !ABBREVIATIONS.has(previous.key)) return Gap.Stop;
@@ -59,7 +63,8 @@ function classifyGap(between: string, previous: Word): Gap {
   if (/ -+[ \n]/.test(gap)) return Gap.Dash;
   if (/[&+]/.test(gap)) return Gap.And;
   if (/[/\\]/.test(gap)) return Gap.Slash;
-  return gap.includes('\n') && !gap.includes('-') ? Gap.Wrap : Gap.Space;
+  if (gap.includes('-')) return Gap.Glued;
+  return gap.includes('\n') ? Gap.Wrap : Gap.Space;
 }
 
 /** A line break separates items unless a line beside it has separators of its own. */
@@ -94,12 +99,12 @@ export function tokenise(text: string): Word[] {
     let previous: Word | undefined;
     let gapStart = from;
     let leastGap: Gap = Gap.Glued;
-    const gapAt = (at: number) =>
+    const gapAt = (at: number, key = '') =>
       previous
-        ? (Math.max(leastGap, classifyGap(cleaned.slice(gapStart, at), previous)) as Gap)
+        ? (Math.max(leastGap, classifyGap(cleaned.slice(gapStart, at), previous, key)) as Gap)
         : Gap.Paragraph;
     const add = (key: string, start: number, end: number, marker: MarkerKind | null) => {
-      previous = { key, start, end, gap: gapAt(start), aside: null, dosed: false, marker };
+      previous = { key, start, end, gap: gapAt(start, key), aside: null, dosed: false, marker };
       words.push(previous);
       gapStart = end;
       leastGap = Gap.Glued;
@@ -131,6 +136,7 @@ export function tokenise(text: string): Word[] {
             previous.dosed ||= matchEnd(AMOUNT, cleaned, at) > 0;
             previous.end = closing + 1;
           }
+          leastGap = Math.max(leastGap, Gap.Space) as Gap;
           gapStart = at = closing + 1;
         } else at++;
         continue;

@@ -1,0 +1,93 @@
+import { endsName, firstKey, isModifier, lastKey } from './appearance';
+import { plainNames } from './clean';
+import { isIndexNumber } from './colours';
+import type { Lexicon } from './lexicon';
+import { isUnlistedPlant, unlistedPlant } from './plants';
+import { hasFlag, join, segmentOf, type Segment } from './segment';
+import { Gap } from './tokenise';
+import { COMPOUND_ENDING, PLANT_FORMS } from './wordLists';
+
+const isUnlisted = ({ ingredient }: Segment) => ingredient !== null && isUnlistedPlant(ingredient);
+
+/** Lower for the better witness: a name over a colour's number, and the table's over a guess. */
+const rankOf = (part: Segment) =>
+  (isUnlisted(part) ? 4 : 0) + (isIndexNumber(firstKey(part)) ? 2 : 0) + (part.edits > 0 ? 1 : 0);
+
+function mayTranslate(name: Segment, other: Segment, lexicon: Lexicon): boolean {
+  const last = lastKey(other);
+  const isTelling = hasFlag(name) ? lexicon.vocabulary.has(last) : endsName(last, lexicon);
+  if (
+    !isTelling ||
+    isIndexNumber(last) ||
+    last === lastKey(name) ||
+    firstKey(other) === firstKey(name)
+  )
+    return true;
+  const ingredient =
+    name.ingredient && lexicon.find(plainNames([name.ingredient.inciName])[0] ?? '');
+  const ownNames = ingredient ? plainNames([ingredient.inciName, ...ingredient.aliases]) : [];
+  return ownNames.some((ownName) => ownName.split(' ').includes(last));
+}
+
+/** A known culture, what it grew on, and "Ferment": recognised in the way that a plant is. */
+function readFerment(parts: Segment[], lexicon: Lexicon): Segment | null {
+  const words = parts.flatMap((part) => part.words);
+  const keys = words.map(({ key }) => key);
+  const isFerment = keys.slice(-3).includes('ferment') && lexicon.startsName(`${keys[0]}ferment`);
+  if (!isFerment || !keys.every((key) => lexicon.vocabulary.has(key))) return null;
+  const name = words.map(({ key, gap }, index) =>
+    index === 0 ? key : (gap === Gap.Slash ? '/' : ' ') + key,
+  );
+  return segmentOf(words, unlistedPlant(name.join('')));
+}
+
+function settleSlashes(parts: Segment[], lexicon: Lexicon): Segment[] {
+  const known = parts.filter(({ ingredient }) => ingredient);
+  const [first] = parts;
+  const last = parts[parts.length - 1];
+  const whole = () => [readFerment(parts, lexicon) ?? join(parts, null)];
+  if (!first || !last || known.length === 0) return whole();
+
+  const best = known.reduce((a, b) => (rankOf(b) < rankOf(a) ? b : a));
+  const others = parts.filter((part) => part.ingredient?.id !== best.ingredient?.id);
+  if (others.length === 0) return [join(parts, best)];
+
+  const isCompound =
+    last.words.some(({ key }) => COMPOUND_ENDING.test(key)) && lastKey(first) !== lastKey(last);
+  const isOwnPart = firstKey(first) === firstKey(best);
+  const sharesEnding = first.ingredient
+    ? isUnlisted(first) &&
+      !PLANT_FORMS.has(lastKey(first)) &&
+      PLANT_FORMS.has(lastKey(last)) &&
+      firstKey(first) !== firstKey(last)
+    : !isOwnPart &&
+      (isModifier(lastKey(first), lexicon) ||
+        (endsName(lastKey(first), lexicon) &&
+          lastKey(first) !== lastKey(best) &&
+          !mayTranslate(best, first, lexicon)));
+  if (isCompound || sharesEnding) return whole();
+
+  const rivals = others.filter(
+    (part) =>
+      part.ingredient &&
+      !isIndexNumber(firstKey(part)) &&
+      (hasFlag(part) || (!isUnlisted(part) && firstKey(part) !== firstKey(best))),
+  );
+  if (rivals.length > 1 || (rivals.length > 0 && known.length === parts.length)) return parts;
+  const isOneIngredient =
+    rivals.length === 0 && others.every((part) => mayTranslate(best, part, lexicon));
+  return isOneIngredient ? [join(parts, best)] : whole();
+}
+
+/** Slashes join synonyms, or the parts of one name, or now and then different ingredients. */
+export function mergeSynonyms(segments: Segment[], lexicon: Lexicon): Segment[] {
+  const merged: Segment[] = [];
+  for (let from = 0, first; (first = segments[from]);) {
+    let to = from + 1;
+    while (!first.marker && segments[to]?.gap === Gap.Slash && !segments[to]?.marker) to++;
+    if (to === from + 1) merged.push(first);
+    else for (const part of settleSlashes(segments.slice(from, to), lexicon)) merged.push(part);
+    from = to;
+  }
+  return merged;
+}
