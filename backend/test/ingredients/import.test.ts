@@ -76,8 +76,18 @@ describe('an import', () => {
   });
 
   it('never hides a flag behind another spelling of the same name', async () => {
-    const plan = await importCsv('INCI name', 'COCOS NUCIFERA (COCONUT) OIL', 'BEESWAX');
+    const plan = await importCsv('INCI name', 'COCOS NUCIFERA (COCONUT) OIL', 'CERA ALBA/BEESWAX');
     expect(plan).toEqual({ changes: [], newIngredients: 0 });
+  });
+
+  it('gives a rating to the ingredient named, and not to one whose name it contains', async () => {
+    await importCsv(
+      HEADINGS,
+      'Butyrospermum Parkii (Shea) Butter,,3,,Lee,',
+      'Silica/Zorbol Complex,,4,,Lee,',
+    );
+    expect(await entry('butyrospermum-parkii-butter')).toMatchObject({ rating: 3 });
+    expect(await entry('silica')).toMatchObject({ evidence: 'none' });
   });
 
   it('replaces a rating with its sources, and stops quoting the old finding', async () => {

@@ -1,4 +1,5 @@
 import { nameKey, type Ingredient, type Source } from '@porescore/core/ingredients';
+import { isFlagged } from '@porescore/core/score';
 import { countOf } from '@porescore/core/wording';
 import { OperatorError } from '../../../platform/errors';
 import { sha256 } from '../../../platform/hash';
@@ -10,6 +11,8 @@ import type { SheetRow } from './sheet';
 /** Names and aliases together. Every phone downloads and indexes them all. */
 export const MOST_NAMES = 60_000;
 const PROBLEMS_SHOWN = 20;
+/** As in "Butyrospermum Parkii (Shea) Butter". */
+const COMMON_NAME = / \([\p{L}' ]+\)/u;
 
 export interface ImportPlan {
   changes: IngredientChange[];
@@ -48,14 +51,15 @@ class Planner {
   }
 
   /**
-   * "Cocos Nucifera (Coconut) Oil" is no name in the table, yet labels that print it are read as a
-   * rated ingredient. Added as a new one, it would take over those labels and hide their flag.
+   * "Coconut Oil/Cocos Nucifera Oil" is no name in the table, yet labels that print it are flagged.
+   * Added as a new ingredient, it would take over those labels and hide their flag.
    */
   private findOwner(name: string): Ingredient | undefined {
-    const owner = this.draft.ownerOf(name);
+    const owner = this.draft.ownerOf(name) ?? this.draft.ownerOf(name.replace(COMMON_NAME, ''));
     if (owner) return owner;
     const [item, ...others] = this.catalogue.reader.read(name).ingredients;
-    if (!item?.inciName || item.corrected || others.length > 0) return undefined;
+    if (!item?.inciName || !isFlagged(item) || item.corrected || others.length > 0)
+      return undefined;
     return this.draft.ownerOf(item.inciName);
   }
 
