@@ -4,7 +4,7 @@ import type { Ingredient } from '@porescore/core/ingredients';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { readCatalogue } from '../../src/domain/ingredients/catalogue';
 import { TableDraft } from '../../src/domain/ingredients/draft';
-import { MOST_NAMES } from '../../src/domain/ingredients/import/plan';
+import { MOST_NAMES, planImport } from '../../src/domain/ingredients/import/plan';
 import { readSheet } from '../../src/domain/ingredients/import/sheet';
 import { storeImport } from '../../src/domain/ingredients/import/store';
 import { collectNotes } from '../../src/domain/ingredients/notes';
@@ -143,7 +143,13 @@ describe('an import', () => {
 
   it('refuses a table too large for a phone', async () => {
     const aliases = Array.from({ length: MOST_NAMES }, (_, index) => `Zorbeth-${index}`);
-    await expect(importCsv(HEADINGS, `Zorbol,${aliases.join('|')}`)).rejects.toThrow('the limit');
+    const catalogue = await readCatalogue(server.db);
+    const draft = new TableDraft(catalogue.table);
+    draft.apply({ name: 'Zorbeth', aliases });
+    const { rows } = readSheet(Buffer.from('name\nZorbol'));
+    expect(() => planImport(rows, { ...catalogue, table: draft.toTable('full') })).toThrow(
+      'the limit',
+    );
   });
 
   it('takes turns with another, so that an alias never gets two owners', async () => {

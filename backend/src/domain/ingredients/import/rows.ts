@@ -40,7 +40,7 @@ const splitOn = (separator: RegExp) => (cell: string) =>
 
 const cellsSchema = z.object({
   name,
-  aliases: z.string().transform(splitOn(/[|;]/)).pipe(z.array(name)),
+  aliases: text.transform(splitOn(/[|;]/)).pipe(z.array(name)),
   rating: z
     .string()
     .regex(/^([0-5]([.,]0{1,2})?)?$/, {

@@ -4,6 +4,7 @@ import { OperatorError } from '../../../platform/errors';
 
 const DELIMITERS = ['\t', ';', ','];
 const MOST_TITLE_ROWS = 50;
+const MOST_ROWS = 100_000;
 
 /** Matched against a heading without its case, spaces and punctuation. */
 const HEADINGS = {
@@ -97,5 +98,6 @@ export function readSheet(file: Buffer): Sheet {
     return [{ number: index + 1, cells, overflows }];
   });
   if (rows.length === 0) throw new OperatorError('The file has headings but no rows.');
+  if (rows.length > MOST_ROWS) throw new OperatorError(`The file has more than ${MOST_ROWS} rows.`);
   return { rows, ignoredHeadings: headings.filter((heading) => heading && !columnOf(heading)) };
 }
