@@ -14,6 +14,9 @@ export const isUnread = (item: ReadItem) => item.ingredientId === null;
 
 export const isFixable = (item: ReadItem) => isUnread(item) || item.corrected;
 
+export const isRenamed = ({ inciName, text }: ReadItem) =>
+  inciName !== null && inciName.toLowerCase() !== text.toLowerCase();
+
 export function toneOf(item: { rating: number | null }): Tone {
   if (!isFlagged(item)) return 'neutral';
   return (item.rating ?? 0) >= LOWEST_HIGH_RATING ? 'high' : 'caution';

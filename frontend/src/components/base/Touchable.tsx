@@ -1,7 +1,28 @@
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 import { sizes } from '@/theme';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+
+const KEYS: Record<string, string> = { link: 'Enter', checkbox: ' ', radio: ' ', switch: ' ' };
+
+/** react-native-web leaves out the keys that a keyboard's user expects for these roles. */
+function browserKeys({ role, onPress }: TouchableProps): object | undefined {
+  if (Platform.OS !== 'web' || !role) return;
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== KEYS[role]) return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
+}
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, disabled, ...rest }: TouchableProps) {
@@ -15,6 +36,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(!disabled && browserKeys(rest))}
       {...rest}
     />
   );

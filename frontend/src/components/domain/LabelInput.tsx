@@ -33,12 +33,16 @@ export function LabelInput({ text, choices, error, onChooseList, ...field }: Lab
       <Field
         multiline
         label="Ingredient list"
-        placeholder="Aqua, Glycerin, Niacinamide…"
+        placeholder="Type or paste the list here"
         autoCorrect={false}
         spellCheck={false}
         value={text}
         error={error ?? (reading && isHopeless ? problemWith(reading) : undefined)}
-        hint={hasItems ? describeRecognition(reading) : 'Type or paste it in the order printed.'}
+        hint={
+          hasItems
+            ? describeRecognition(reading)
+            : 'Keep the printed order, since it affects the score.'
+        }
         style={{ height: 148 }}
         {...field}
       />

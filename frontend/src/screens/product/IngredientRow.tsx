@@ -3,8 +3,13 @@ import type { ReadItem } from '@porescore/core/reading';
 import { isFlagged } from '@porescore/core/score';
 import { describeRating } from '@porescore/core/wording';
 import { Column, Icon, Text, Touchable } from '@/components/base';
-import { isFixable, toneOf } from '@/lib/labels';
+import { isFixable, isRenamed, toneOf } from '@/lib/labels';
 import { radii, spacing, usePalette } from '@/theme';
+
+function describeOrigin({ corrected, chosen }: ReadItem): string {
+  if (!corrected) return 'printed as';
+  return chosen ? 'corrected from' : 'repaired from';
+}
 
 interface IngredientRowProps {
   item: ReadItem;
@@ -34,9 +39,9 @@ export function IngredientRow({ item, position, canFix, onPress }: IngredientRow
         <Text variant="caption" color={tone}>
           {describeRating(item)}
         </Text>
-        {item.corrected && (
+        {(item.corrected || (flagged && isRenamed(item))) && (
           <Text variant="caption" color={flagged ? tone : 'link'}>
-            {item.chosen ? 'corrected' : 'repaired'} from “{item.text}”
+            {describeOrigin(item)} “{item.text}”
           </Text>
         )}
       </Column>

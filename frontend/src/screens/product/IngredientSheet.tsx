@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import type { LabelReader, LabelResult } from '@porescore/core/reading';
 import { isFlagged, listDeductions, SCORE_RULES } from '@porescore/core/score';
-import { describeDeduction, describeRating, ordinal } from '@porescore/core/wording';
+import { countOf, describeDeduction, describeRating, ordinal } from '@porescore/core/wording';
 import { useIngredientTable } from '@/api/ingredients';
-import { Column, Pill, Row, Sheet, Text } from '@/components/base';
-import { isFixable, toneOf } from '@/lib/labels';
+import { Button, Column, Pill, Row, Sheet, Text } from '@/components/base';
+import { isFixable, isRenamed, toneOf } from '@/lib/labels';
 import { IngredientNote } from '@/screens/premium/IngredientNote';
 import { EVIDENCE_MEANINGS } from './evidence';
 import type { Place } from './IngredientLists';
@@ -21,15 +22,21 @@ function describeEffect({ item, position }: Place, reading: LabelResult): string
 
 function Sources({ ingredientId }: { ingredientId: string }) {
   const table = useIngredientTable();
+  const [isOpen, setIsOpen] = useState(false);
   const ids = table?.ingredients.find(({ id }) => id === ingredientId)?.sources ?? [];
   const sources = table?.sources.filter(({ id }) => ids.includes(id)) ?? [];
   if (sources.length === 0) return null;
   return (
     <Column gap="sm">
-      <Text variant="strong" level={2}>
-        Sources
-      </Text>
-      <SourceList sources={sources} />
+      <Button
+        compact
+        variant="outline"
+        icon={isOpen ? 'chevron-up' : 'book-outline'}
+        label={countOf(sources.length, 'source')}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && <SourceList sources={sources} />}
     </Column>
   );
 }
@@ -51,8 +58,7 @@ export function IngredientSheet({
 }: IngredientSheetProps) {
   const { item, position } = place;
   const effect = describeEffect(place, reading);
-  const isRenamed =
-    item.inciName !== null && item.inciName.toLowerCase() !== item.text.toLowerCase();
+
   return (
     <Sheet title={item.inciName ?? item.text} onClose={onClose}>
       <Row wrap gap="sm">
@@ -74,7 +80,7 @@ export function IngredientSheet({
             ? EVIDENCE_MEANINGS[item.evidence].meaning
             : 'This is not a name that Pore Score knows, so it costs no points.'}
         </Text>
-        {isRenamed && <Text color="secondary">Printed as “{item.text}”.</Text>}
+        {isRenamed(item) && <Text color="secondary">Printed as “{item.text}”.</Text>}
       </Column>
       {corrections && isFixable(item) && (
         <WordFixer
