@@ -13,7 +13,6 @@ import { updateMember, useSession } from '@/store/session';
 import { refreshMe, useMe } from '../account';
 import { call, callAs } from '../client';
 import { ConnectionLost } from '../errors';
-import { requireNetwork } from '../online';
 import { beforeReplay, syncNow } from '../sync';
 import { Purchases, type PurchaseServer } from './purchases';
 import { createReceiptOutbox } from './receiptOutbox';
@@ -65,7 +64,6 @@ export function useShop() {
   return useQuery({
     queryKey: ['shop'],
     async queryFn() {
-      requireNetwork();
       const [{ billing, purchases }] = await Promise.all([openShop(), refreshMe()]);
       const offers = await billing.getOffers().catch(() => []);
       return { billing, purchases, offers };

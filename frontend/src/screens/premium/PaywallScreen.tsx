@@ -2,7 +2,7 @@ import { FREE_SCANS } from '@porescore/core/allowance';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openPage } from '@/api/pages';
 import { useShop } from '@/api/premium/shop';
 import { useHasPremium } from '@/api/premium/standing';
@@ -50,7 +50,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         <Column gap="xs">
           <Row style={styles.top}>
             {isTestStore && (
-              <Pill large tone="caution" icon="flask-outline" label={TEST_PURCHASE} />
+              <View style={styles.badge}>
+                <Pill large tone="caution" icon="flask-outline" label={TEST_PURCHASE} />
+              </View>
             )}
             <Button
               variant="plain"
@@ -165,6 +167,7 @@ function NoOffers({ query }: { query: ReturnType<typeof useShop> }) {
 
 const styles = StyleSheet.create({
   top: { marginTop: spacing.xs },
+  badge: { flexShrink: 1 },
   cancel: { marginLeft: 'auto', marginRight: -spacing.lg },
   links: { justifyContent: 'center' },
 });

@@ -1,7 +1,6 @@
 import { FREE_SCANS, WINDOW_DAYS, type Allowance } from '@porescore/core/allowance';
 import type { Plan } from '@porescore/core/premium';
 import type { PurchaseOutcome } from '@/api/premium/purchases';
-import { formatDate } from '@/lib/dates';
 import type { IconName, Tone } from '@/theme';
 
 export const PLAN_WORDS: Record<Plan, { name: string; period: string }> = {
@@ -18,7 +17,8 @@ export const FREE_PLAN = `${FREE_SCANS} scans in any ${WINDOW_DAYS} days`;
 export function describeNextScan({ nextAt }: Allowance): string | undefined {
   if (!nextAt) return undefined;
   const time = nextAt.toLocaleTimeString('en-GB', { hour: '2-digit', minute: '2-digit' });
-  return `The next frees up on ${formatDate(nextAt)} at ${time}.`;
+  const day = nextAt.toLocaleDateString('en-GB', { day: 'numeric', month: 'short' });
+  return `One frees up on ${day} at ${time}.`;
 }
 
 interface OutcomeWords {
