@@ -1,8 +1,9 @@
 import type { RouteTable } from '@/navigation/types';
 import { CameraScreen } from './CameraScreen';
+import type { PhotoPurpose } from './photoSession';
 
 export type CameraRoutes = {
-  Camera: undefined;
+  Camera: { purpose: PhotoPurpose } | undefined;
 };
 
 export const cameraRoutes: RouteTable<CameraRoutes> = {
