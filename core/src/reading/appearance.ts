@@ -61,3 +61,9 @@ export function endsName(key: string, { vocabulary }: Lexicon): boolean {
   const use = vocabulary.get(key);
   return use !== undefined && use.total > 2 && use.last > use.total / 2 && !/^\d/.test(key);
 }
+
+/** "PEG-8" is a name, and also the start of hundreds of others. */
+export function isOpenEnded({ words }: Segment): boolean {
+  const [stem, number] = words.slice(-2);
+  return /^(?:peg|ppg|polyglyceryl) \d+$/.test(`${stem?.key} ${number?.key}`);
+}

@@ -1,4 +1,4 @@
-import { hasLeadIn, isCode, isProse } from './appearance';
+import { hasLeadIn, isCode } from './appearance';
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import type { Segment } from './segment';
@@ -17,6 +17,8 @@ export const countKnown = (segments: Segment[]) =>
 
 /** So many names in one sentence make a list, whatever else it holds. */
 export const LIST_SIZE = 5;
+/** Marketing does not name so many in a row. */
+export const LONG_LIST_SIZE = 8;
 
 function sentenceFrom(segments: Segment[], from: number, most: number): Segment[] {
   let to = from + 1;
@@ -34,7 +36,7 @@ function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): num
     segments[marker]?.gap === Gap.Comma &&
     segments[marker - 1]?.ingredient &&
     opening.gap < Gap.Line &&
-    countKnown(claim) >= 10;
+    countKnown(claim) > LONG_LIST_SIZE;
   if (isRemarkInList) return marker + 2;
 
   const lastGap = opening.gap >= Gap.Line ? Gap.Stop : Gap.Comma;
@@ -44,30 +46,29 @@ function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): num
     const startsLine = next.gap === Gap.Wrap || next.gap >= Gap.Line;
     if (
       startsLine &&
-      countKnown(sentenceFrom(segments, at, 12)) >= LIST_SIZE + (next.gap === Gap.Wrap ? 3 : 0)
+      countKnown(sentenceFrom(segments, at, 12)) >=
+        (next.gap === Gap.Wrap ? LONG_LIST_SIZE : LIST_SIZE)
     )
       break;
   }
   return at;
 }
 
-/** Removes the title from the end of a block: a short sentence, or the unknown words of a long one. */
-function takeTitle({ kind, segments }: Block, next: Segment, lexicon: Lexicon): Segment[] {
+/** Removes the title from the end of a block: a short sentence, or the unknown words of a list. */
+function takeTitle({ kind, segments }: Block, following: Segment[]): Segment[] {
   let from = segments.length - 1;
   while (from > 0 && (segments[from]?.gap ?? Gap.Line) < Gap.Line) from--;
-  const sentence = segments.slice(Math.max(0, from));
+  const sentence = segments.slice(from);
+  const known = countKnown(sentence);
   const isHeaded = from === 0 && kind !== 'plain';
   const isClaim =
-    from >= 0 &&
-    segments[from]?.gap !== Gap.Stop &&
-    isProse(next, lexicon) &&
-    sentence.length < 10 &&
-    sentence[sentence.length - 1]?.ingredient;
-  const known = countKnown(sentence);
-  const continuesList =
-    known > 1 && next.ingredient !== null && sentence.every(({ ingredient }) => ingredient);
-  if (!isHeaded && !continuesList && (known < 3 || isClaim))
-    return segments.splice(Math.max(0, from));
+    !following[0]?.marker &&
+    countKnown(following) < 3 &&
+    sentence[0]?.gap !== Gap.Stop &&
+    known < LONG_LIST_SIZE &&
+    (sentence[sentence.length - 1]?.ingredient || known < LIST_SIZE);
+  const isInList = known > 2 || (known === 2 && sentence.length === 2 && following[0]?.ingredient);
+  if (!isHeaded && (isClaim || !isInList)) return segments.splice(from);
 
   let start = segments.length;
   for (let last; start > from && (last = segments[start - 1]) && !last.ingredient;) {
@@ -131,11 +132,13 @@ export function findBlocks(segments: Segment[], lexicon: Lexicon): Block[] {
       open(
         marker,
         segment,
-        isTitled && block.segments.length > 0 ? takeTitle(block, segment, lexicon) : inherited,
+        isTitled && block.segments.length > 0
+          ? takeTitle(block, sentenceFrom(segments, at, 12))
+          : inherited,
       );
     } else {
       if (gap === Gap.Colon && block.segments.length > 0) {
-        const title = takeTitle(block, segment, lexicon);
+        const title = takeTitle(block, sentenceFrom(segments, at, 12));
         const isSubheading =
           title[0]?.gap === Gap.Comma &&
           block.kind !== 'mayContain' &&

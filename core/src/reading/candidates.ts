@@ -49,7 +49,8 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
       let word;
       unbracketed.length < MOST_PLANT_WORDS && (word = words[at + unbracketed.length]);
     ) {
-      if (word.marker || (word.gap >= Gap.And && !isPlantWord(word.key))) break;
+      const mayBeStray = word.gap <= Gap.Line && isPlantWord(word.key) && word.key !== 'water';
+      if (word.marker || (word.gap >= Gap.And && !mayBeStray)) break;
       unbracketed.push(word);
     }
     const aside = words[at - 1]?.aside ?? [];
@@ -114,7 +115,8 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
 
   function walk(key: string, at: number, edits: number, doubt: number) {
     const word = words[at];
-    if (!word || word.marker || at - from >= MOST_WORDS || (at > from && word.gap === Gap.Colon))
+    if (!word || word.marker || at - from >= MOST_WORDS) return;
+    if (at > from && (word.gap === Gap.Colon || (word.gap >= Gap.Stop && word.key === 'water')))
       return;
     take(extendKey(key, word.key), word, at, edits, doubt);
     if (!mayGuess) return;

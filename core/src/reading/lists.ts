@@ -1,15 +1,13 @@
 import { isProse } from './appearance';
-import { countKnown, findBlocks, LIST_SIZE, type Block } from './blocks';
+import { countKnown, findBlocks, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
 import type { Lexicon } from './lexicon';
 import { findRuns } from './runs';
 import type { Segment } from './segment';
-import { Gap } from './tokenise';
+import { SUBHEADINGS } from './wordLists';
 
 export interface FoundList {
   title: Segment[];
   heading: Segment | null;
-  /** Selected ingredients that the marketing names, as under "Key ingredients". */
-  isHighlight: boolean;
   actives: Segment[];
   main: Segment[];
   mayContain: Segment[];
@@ -34,32 +32,51 @@ function itemsOf(block: Block, lexicon: Lexicon): Segment[] {
     .flat();
 }
 
+const holdsWater = (segments: Segment[], { water }: Lexicon) =>
+  segments.some(({ ingredient }) => ingredient === water);
+
+/** The rest of a list, after pack text or under a subheading, repeats next to nothing of it. */
+function continues(list: FoundList, items: Segment[], title: Segment[], lexicon: Lexicon): boolean {
+  const isSubheading = title.some(({ words }) => words.some(({ key }) => SUBHEADINGS.has(key)));
+  if ((title.length > 0 && !isSubheading) || countKnown(items) < (isSubheading ? 1 : 3))
+    return false;
+  if (list.mayContain.length > 0 || holdsWater(items, lexicon)) return false;
+  const listed = new Set(list.main.map(({ ingredient }) => ingredient));
+  const repeats = items.filter(({ ingredient }) => ingredient && listed.has(ingredient)).length;
+  const isBegun = list.heading !== null || holdsWater(list.main, lexicon) || isSubheading;
+  return isBegun && repeats * 5 <= items.length;
+}
+
 function assemble(blocks: Block[], lexicon: Lexicon): FoundList[] {
   const lists: FoundList[] = [];
+  // A kit's product may be named above its marketing, and so some blocks before its list.
+  let productName: Segment[] = [];
   for (const block of blocks) {
+    if (block.segments.length === 0 && !block.heading) productName = block.title;
     const items = itemsOf(block, lexicon);
-    if (items.length === 0) continue;
-    const { kind, title, heading } = block;
+    const { kind, heading } = block;
+    const isSelection =
+      kind === 'highlight' && countKnown(items) < LONG_LIST_SIZE && !holdsWater(items, lexicon);
+    if (items.length === 0 || isSelection) continue;
+    const title = heading || items[0] === block.segments[0] ? block.title : [];
+
     let list = lists[lists.length - 1];
-    const awaitsMain =
-      list?.main.length === 0 &&
-      (kind !== 'plain' || countKnown(items) > 2) &&
-      kind !== 'active' &&
-      kind !== 'highlight';
-    const follows =
-      kind === 'mayContain' ||
-      kind === 'inactive' ||
-      (kind === 'resume' && (items[0]?.gap ?? Gap.Stop) <= Gap.Stop);
-    if (!list || !(awaitsMain || follows)) {
+    const isSection = kind === 'mayContain' || kind === 'inactive' || kind === 'resume';
+    const followsActives =
+      list?.main.length === 0 && kind !== 'active' && (kind !== 'plain' || countKnown(items) > 2);
+    if (
+      !list ||
+      !(isSection || followsActives || (kind === 'plain' && continues(list, items, title, lexicon)))
+    ) {
       list = {
-        title,
+        title: title.length > 0 ? title : productName,
         heading,
-        isHighlight: kind === 'highlight',
         actives: [],
         main: [],
         mayContain: [],
       };
       lists.push(list);
+      productName = [];
     }
     const section =
       kind === 'active' ? list.actives : kind === 'mayContain' ? list.mayContain : list.main;
@@ -73,7 +90,7 @@ function assemble(blocks: Block[], lexicon: Lexicon): FoundList[] {
     last &&
     last.main.length === 0 &&
     before.actives.length === 0 &&
-    last.actives.length < 2 * LIST_SIZE
+    last.actives.length < LONG_LIST_SIZE
   ) {
     before.actives = last.actives;
     before.mayContain.push(...last.mayContain);
@@ -111,7 +128,7 @@ function findUnreadList(blocks: Block[], lexicon: Lexicon): FoundList[] {
         {
           title: [],
           heading: block.heading,
-          isHighlight: false,
+
           actives: [],
           main,
           mayContain: [],
@@ -119,27 +136,35 @@ function findUnreadList(blocks: Block[], lexicon: Lexicon): FoundList[] {
       ];
 }
 
+/** Drops the few names that marketing strings together beside a real list. */
+function keepRealLists(found: FoundList[]): FoundList[] {
+  const largest = Math.max(0, ...found.map(sizeOf));
+  const hasHeaded = found.some((list) => list.heading && sizeOf(list) >= 3);
+  return found.filter((list) => {
+    const size = sizeOf(list);
+    const isTitled = list.title.length > 0;
+    if (list.heading) return size >= Math.min(largest, isTitled ? 1 : 3);
+    if (size >= LONG_LIST_SIZE) return true;
+    if (hasHeaded) return isTitled && size >= LIST_SIZE;
+    const isBesideTitled =
+      isTitled && found.every((other) => other.title.length > 0 || sizeOf(other) < LONG_LIST_SIZE);
+    return size === largest || size >= (isBesideTitled ? 3 : Math.max(LIST_SIZE, largest / 2));
+  });
+}
+
 /** Finds each ingredient list in the text, with its sections. */
 export function findLists(segments: Segment[], lexicon: Lexicon): FoundList[] {
   const blocks = findBlocks(segments, lexicon);
-  const found = assemble(blocks, lexicon);
-  const full = found.some(({ isHighlight }) => !isHighlight)
-    ? found.filter(({ isHighlight }) => !isHighlight)
-    : found;
-  const largest = Math.max(0, ...full.map(sizeOf));
-  const hasHeaded = full.some((list) => list.heading && sizeOf(list) >= 3);
-  const lists = full.filter((list) => {
-    const size = sizeOf(list);
-    if (list.heading) return size >= Math.min(largest, list.title.length > 0 ? 1 : 3);
-    if (size >= 2 * LIST_SIZE) return true;
-    return hasHeaded
-      ? list.title.length > 0 && size >= LIST_SIZE
-      : size === largest || size >= (list.title.length > 0 ? 3 : Math.max(LIST_SIZE, largest / 2));
-  });
-
+  const lists = keepRealLists(assemble(blocks, lexicon));
   const [first] = lists;
   if (!first) return findUnreadList(blocks, lexicon);
-  if (first.actives.length === 0 && sizeOf(first) >= 3)
-    first.actives = findLooseActives(blocks, first);
-  return lists;
+  if (sizeOf(first) >= 3) {
+    if (first.actives.length === 0) first.actives = findLooseActives(blocks, first);
+    return lists;
+  }
+  const isScrapOfProse =
+    !first.heading &&
+    first.main.length > sizeOf(first) &&
+    segments.filter((segment) => isProse(segment, lexicon)).length > 2;
+  return isScrapOfProse ? [] : lists;
 }

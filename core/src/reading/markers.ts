@@ -30,7 +30,7 @@ const PHRASES: [MarkerKind, string][] = [
   ],
   [
     'ingredients',
-    `${INGREDIENTS}(?:\\s+list(?:ing)?)?(?:(?:\\s*[/(][^:,\\n]{0,120})?(?=[\\s\\0]*:)|\\b${BEFORE_LIST})|(?:^|(?<=[\\n.[(]) *)(?:full\\s+)?${INGREDIENTS}(?:\\s+list)?(?:\\s*/\\s*${INGREDIENTS})*\\b`,
+    `^\\s*contains(?=\\s*:)|${INGREDIENTS}(?:\\s+list(?:ing)?)?(?:(?:\\s*[/(][^:,\\n]{0,120})?(?=[\\s\\0]*:)|\\b${BEFORE_LIST})|(?:^|(?<=[\\n.[(]) *)(?:full\\s+)?${INGREDIENTS}(?:\\s+list)?(?:\\s*/\\s*${INGREDIENTS})*\\b`,
   ],
 ];
 

@@ -17,7 +17,8 @@ const LONGEST_NAME_WORDS = 24;
 
 const keyOfWords = (words: Word[]) =>
   words.reduce((key, word) => (QUALIFIERS.has(word.key) ? key : extendKey(key, word.key)), '');
-const digitsOf = (key: string) => key.replace(/\D/g, '');
+/** With the letter of a grade such as PEG-180M. */
+const digitsOf = (key: string) => key.match(/\d+(?:[a-z]$)?/g)?.join('');
 
 export const named = ({ id, inciName, rating, evidence }: NamedIngredient): NamedIngredient => ({
   id,

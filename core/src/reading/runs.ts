@@ -1,5 +1,5 @@
 import { hasLeadIn, isCode, isNameLike, isProse } from './appearance';
-import { countKnown, LIST_SIZE, type Block } from './blocks';
+import { countKnown, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
 import { Gap } from './tokenise';
@@ -27,7 +27,7 @@ function weigh({ segments, kind }: Block, lexicon: Lexicon): number[] {
     const isList =
       firstProse < 0 ||
       opensAsList ||
-      known >= (isIntroduced ? 2 * LIST_SIZE : LIST_SIZE - 1) ||
+      known >= (isIntroduced ? LONG_LIST_SIZE : LIST_SIZE - 1) ||
       (from === 0 && kind !== 'plain' && known > 1 && !isIntroduced);
     sentence.forEach((segment, index) => {
       if (segment.ingredient)

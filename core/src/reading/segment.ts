@@ -22,7 +22,7 @@ const COST = {
   name: 1,
   edit: 1.5,
   unknownWord: 8,
-  cutInWord: 4,
+  cutInWord: 3,
   cutAtSpace: 2,
   cutAtSlash: 1,
   separatorInName: 4,

@@ -5,11 +5,13 @@ import {
   isCode,
   isModifier,
   isNameLike,
+  isOpenEnded,
   isProse,
   lastKey,
   needsMore,
 } from './appearance';
 import type { Lexicon } from './lexicon';
+import { isUnlistedPlant } from './plants';
 import { hasFlag, isInNumber, join, segmentOf, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
 import { Gap } from './tokenise';
@@ -24,11 +26,8 @@ interface Context {
 const isMissingCommas = ({ lostCommas }: Context, name: Segment) =>
   lostCommas > (hasFlag(name) ? 1 : 0);
 
-/** "PEG-8" is a name, and also the start of hundreds of others. */
-function isOpenEnded({ words }: Segment): boolean {
-  const [stem, number] = words.slice(-2);
-  return /^(?:peg|ppg|polyglyceryl) \d+$/.test(`${stem?.key} ${number?.key}`);
-}
+/** No name is so long, and joining without end would take quadratic time. */
+const isOverlong = ({ words }: Segment) => words.length > 60;
 
 const isBatchCode = (segment: Segment) =>
   isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
@@ -114,7 +113,11 @@ function areApart(
 
   if (left.ingredient && right.ingredient) {
     if (left.ingredient.id === right.ingredient.id) return false;
-    return !isOpenEnded(left) || (isMissingCommas(context, right) && !hasFlag(right));
+    if (isUnlistedPlant(left.ingredient) && !PLANT_FORMS.has(lastKey(left)))
+      return context.lostCommas > 1;
+    const isOftenModified =
+      hasFlag(right) && (right.words.length === 1 || PLANT_FORMS.has(lastKey(right)));
+    return !isOpenEnded(left) || (isMissingCommas(context, right) && !isOftenModified);
   }
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);
@@ -187,6 +190,3 @@ export function settle(found: Segment[], lexicon: Lexicon): Segment[] {
   });
   return mergeSynonyms(settled, lexicon);
 }
-
-/** No name is so long, and joining without end would take quadratic time. */
-const isOverlong = ({ words }: Segment) => words.length > 60;

@@ -1,4 +1,4 @@
-import { endsName, firstKey, isModifier, lastKey } from './appearance';
+import { endsName, firstKey, isModifier, isOpenEnded, lastKey } from './appearance';
 import { plainNames } from './clean';
 import { isIndexNumber } from './colours';
 import type { Lexicon } from './lexicon';
@@ -7,26 +7,31 @@ import { hasFlag, join, segmentOf, type Segment } from './segment';
 import { Gap } from './tokenise';
 import { COMPOUND_ENDING, PLANT_FORMS } from './wordLists';
 
+const MOST_PARTS = 100;
+
 const isUnlisted = ({ ingredient }: Segment) => ingredient !== null && isUnlistedPlant(ingredient);
 
 /** Lower for the better witness: a name over a colour's number, and the table's over a guess. */
 const rankOf = (part: Segment) =>
   (isUnlisted(part) ? 4 : 0) + (isIndexNumber(firstKey(part)) ? 2 : 0) + (part.edits > 0 ? 1 : 0);
 
-function mayTranslate(name: Segment, other: Segment, lexicon: Lexicon): boolean {
+function isOwnWord(word: string, { ingredient }: Segment, lexicon: Lexicon): boolean {
+  const listed = ingredient && lexicon.find(plainNames([ingredient.inciName])[0] ?? '');
+  const ownNames = listed ? plainNames([listed.inciName, ...listed.aliases]) : [];
+  return ownNames.some((ownName) => ownName.split(' ').includes(word));
+}
+
+/** A translation ends in a foreign word or in the name's own, where a part of a longer name does not. */
+function mayTranslate(name: Segment, other: Segment, isBefore: boolean, lexicon: Lexicon): boolean {
   const last = lastKey(other);
-  const isTelling = hasFlag(name) ? lexicon.vocabulary.has(last) : endsName(last, lexicon);
-  if (
-    !isTelling ||
-    isIndexNumber(last) ||
-    last === lastKey(name) ||
-    firstKey(other) === firstKey(name)
-  )
-    return true;
-  const ingredient =
-    name.ingredient && lexicon.find(plainNames([name.ingredient.inciName])[0] ?? '');
-  const ownNames = ingredient ? plainNames([ingredient.inciName, ...ingredient.aliases]) : [];
-  return ownNames.some((ownName) => ownName.split(' ').includes(last));
+  if (isIndexNumber(firstKey(other)) || firstKey(other) === firstKey(name)) return true;
+  if (/^\d/.test(firstKey(other)) || (other.words.length === 1 && /ates?$/.test(last)))
+    return false;
+  const isTelling =
+    hasFlag(name) || isBefore
+      ? lexicon.vocabulary.has(last) || isModifier(last, lexicon)
+      : endsName(last, lexicon);
+  return !isTelling || last === lastKey(name) || isOwnWord(last, name, lexicon);
 }
 
 /** A known culture, what it grew on, and "Ferment": recognised in the way that a plant is. */
@@ -54,18 +59,12 @@ function settleSlashes(parts: Segment[], lexicon: Lexicon): Segment[] {
 
   const isCompound =
     last.words.some(({ key }) => COMPOUND_ENDING.test(key)) && lastKey(first) !== lastKey(last);
-  const isOwnPart = firstKey(first) === firstKey(best);
-  const sharesEnding = first.ingredient
-    ? isUnlisted(first) &&
-      !PLANT_FORMS.has(lastKey(first)) &&
-      PLANT_FORMS.has(lastKey(last)) &&
-      firstKey(first) !== firstKey(last)
-    : !isOwnPart &&
-      (isModifier(lastKey(first), lexicon) ||
-        (endsName(lastKey(first), lexicon) &&
-          lastKey(first) !== lastKey(best) &&
-          !mayTranslate(best, first, lexicon)));
-  if (isCompound || sharesEnding) return whole();
+  const sharesForm =
+    isUnlisted(first) &&
+    !PLANT_FORMS.has(lastKey(first)) &&
+    PLANT_FORMS.has(lastKey(last)) &&
+    firstKey(first) !== firstKey(last);
+  if (isCompound || sharesForm || isOpenEnded(best)) return whole();
 
   const rivals = others.filter(
     (part) =>
@@ -75,7 +74,10 @@ function settleSlashes(parts: Segment[], lexicon: Lexicon): Segment[] {
   );
   if (rivals.length > 1 || (rivals.length > 0 && known.length === parts.length)) return parts;
   const isOneIngredient =
-    rivals.length === 0 && others.every((part) => mayTranslate(best, part, lexicon));
+    rivals.length === 0 &&
+    others.every((part) =>
+      mayTranslate(best, part, parts.indexOf(part) < parts.indexOf(best), lexicon),
+    );
   return isOneIngredient ? [join(parts, best)] : whole();
 }
 
@@ -84,7 +86,13 @@ export function mergeSynonyms(segments: Segment[], lexicon: Lexicon): Segment[] 
   const merged: Segment[] = [];
   for (let from = 0, first; (first = segments[from]);) {
     let to = from + 1;
-    while (!first.marker && segments[to]?.gap === Gap.Slash && !segments[to]?.marker) to++;
+    while (
+      to < from + MOST_PARTS &&
+      !first.marker &&
+      segments[to]?.gap === Gap.Slash &&
+      !segments[to]?.marker
+    )
+      to++;
     if (to === from + 1) merged.push(first);
     else for (const part of settleSlashes(segments.slice(from, to), lexicon)) merged.push(part);
     from = to;

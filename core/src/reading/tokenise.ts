@@ -52,7 +52,7 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (between === ', ' || between === ',') return Gap.Comma;
   const gap = between.replace(/[^\n,;|:.!?/\\&+ -]/g, '');
   if (gap.includes(':'))
-    return between === ':' && /^\d+$/.test(previous.key) && /^\d$/.test(key)
+    return between === ':' && /\d\d$/.test(previous.key) && /^\d$/.test(key)
       ? Gap.Glued
       : Gap.Colon;
   if (/[,;]/.test(gap)) return Gap.Comma;
@@ -133,7 +133,7 @@ export function tokenise(text: string): Word[] {
           if (inside.length === 1 && inside[0]?.key === 'and') leastGap = Gap.Comma;
           else {
             if (inside.length > 0) previous.aside ??= inside;
-            previous.dosed ||= matchEnd(AMOUNT, cleaned, at) > 0;
+            previous.dosed ||= inside.length === 0 && matchEnd(AMOUNT, cleaned, at) > 0;
             previous.end = closing + 1;
           }
           leastGap = Math.max(leastGap, Gap.Space) as Gap;

@@ -50,3 +50,7 @@ export const PROSE_WORDS = new Set([
     der die das fur von bei nicht auf haut anwendung hergestellt
     per della pelle het voor met van`),
 ]);
+
+/** They head a part of one list, where other titles head another product's. */
+export const SUBHEADINGS = setOf(`
+  fragrance parfum allergens preservatives preservative colorants colors pigments organic`);
