@@ -1,8 +1,12 @@
+import { readProviders } from '../../domain/providers/settings';
 import type { Api } from '../../platform/api';
 import { registerOwnAccount } from './own-account';
 import { registerPasswordRoutes } from './passwords';
+import { registerProviderRoutes } from './providers';
 
-export function registerAccounts(api: Api): void {
+export async function registerAccounts(api: Api): Promise<void> {
+  const providers = await readProviders(api.services);
   registerPasswordRoutes(api);
-  registerOwnAccount(api);
+  await registerProviderRoutes(api, providers);
+  registerOwnAccount(api, providers);
 }

@@ -1,29 +1,31 @@
 import { deleteMe, getMe, signOut, updateMe } from '@porescore/core/contract/account';
-import { eq } from 'drizzle-orm';
+import { editAccount } from '../../domain/accounts/editing';
 import { describeMe } from '../../domain/accounts/me';
-import { deleteUser } from '../../domain/accounts/queries';
-import { UNIQUE_HANDLE, users } from '../../domain/accounts/tables';
+import { deleteUser } from '../../domain/accounts/withdrawal';
+import type { OpenIdProviders } from '../../domain/providers/settings';
+import { queueRevocation, revoke } from '../../domain/providers/revocation';
 import type { Api } from '../../platform/api';
-import { violates } from '../../platform/database/errors';
-import { fieldRefusal } from '../../platform/errors';
 import { endSession } from '../../platform/sessions';
 
-export function registerOwnAccount(api: Api): void {
-  api.route(getMe, (call) => describeMe(call, call.member));
+export function registerOwnAccount(api: Api, { apple }: OpenIdProviders): void {
+  const { sockets, database } = api.services;
 
-  api.route(updateMe, async (call) => {
-    const { db, member, body } = call;
-    const changes = { ...body, concerns: [...new Set(body.concerns ?? member.concerns)] };
-    try {
-      await db.update(users).set(changes).where(eq(users.id, member.id));
-    } catch (error) {
-      if (!violates(error, UNIQUE_HANDLE)) throw error;
-      throw fieldRefusal(409, 'handle_taken', 'handle', 'That handle is taken. Try another.');
-    }
-    return describeMe(call, { ...member, ...changes });
+  api.route(getMe, (call) => describeMe(call, call.member, call.token));
+
+  api.route(updateMe, async (call) =>
+    describeMe(call, await editAccount(call, call.body), call.token),
+  );
+
+  api.route(signOut, async ({ db, token, afterCommit }) => {
+    await endSession(db, token);
+    afterCommit(() => sockets.closeSession(token));
   });
 
-  api.route(signOut, ({ db, token }) => endSession(db, token));
-
-  api.route(deleteMe, ({ db, member }) => deleteUser(db, member.id));
+  api.route(deleteMe, async (call) => {
+    const { db, member, afterCommit } = call;
+    const queued = await queueRevocation(call);
+    await deleteUser(db, member.id);
+    afterCommit(() => sockets.closeSessionsOf(member.id));
+    if (apple && queued) afterCommit(() => revoke(database.db, apple, queued, call.now));
+  });
 }

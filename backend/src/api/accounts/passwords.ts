@@ -2,14 +2,14 @@ import { changePassword, signIn, signUp } from '@porescore/core/contract/account
 import { createHmac } from 'node:crypto';
 import { openSession } from '../../domain/accounts/me';
 import { hashPassword, isPassword, replacePassword } from '../../domain/accounts/passwords';
-import { findUserByEmail } from '../../domain/accounts/queries';
+import { creationTimes, findUserByEmail } from '../../domain/accounts/queries';
 import { users } from '../../domain/accounts/tables';
 import type { Api } from '../../platform/api';
 import { fieldRefusal, Refusal } from '../../platform/errors';
 import { resetRate, spendRate, type RateLimit } from '../../platform/rate-limits';
 import { HOUR, MINUTE } from '../../platform/time';
 
-const FROM_ADDRESS: RateLimit = { name: 'sign-ins from an address', most: 300, windowMs: MINUTE };
+export const FROM_ADDRESS: RateLimit = { name: 'sign-ins from an address', most: 300, windowMs: MINUTE };
 /** Per account and address, so that a stranger's guesses do not lock the owner out. */
 const GUESSES: RateLimit = { name: 'password guesses', most: 10, windowMs: 15 * MINUTE };
 const GUESSES_FROM_ANYWHERE: RateLimit = {
@@ -22,15 +22,12 @@ export function registerPasswordRoutes(api: Api): void {
   api.route(signUp, async (call) => {
     const { db, now, body, request } = call;
     await spendRate(db, FROM_ADDRESS, request.ip, now);
-    // A phone's clock may be wrong, and acceptance cannot follow the account's creation.
-    const acceptedAt = Math.min(Math.max(Date.parse(body.disclaimerAcceptedAt), 0), now.getTime());
     const [user] = await db
       .insert(users)
       .values({
         email: body.email,
         passwordHash: await hashPassword(body.password),
-        disclaimerAcceptedAt: new Date(acceptedAt),
-        createdAt: now,
+        ...creationTimes(body.disclaimerAcceptedAt, now),
       })
       .onConflictDoNothing()
       .returning();
@@ -81,7 +78,9 @@ export function registerPasswordRoutes(api: Api): void {
       }
       return hashPassword(body.newPassword);
     },
-    handle: ({ db, member, token }, passwordHash) =>
-      replacePassword(db, member.id, passwordHash, token),
+    async handle({ db, member, token, services, afterCommit }, passwordHash) {
+      await replacePassword(db, member.id, passwordHash, token);
+      afterCommit(() => services.sockets.closeSessionsOf(member.id, token));
+    },
   });
 }

@@ -1,6 +1,5 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database';
-import { products } from '../products/tables';
 import { users, type User } from './tables';
 
 export async function findUserByEmail(db: Db, email: string): Promise<User | undefined> {
@@ -8,8 +7,8 @@ export async function findUserByEmail(db: Db, email: string): Promise<User | und
   return user;
 }
 
-/** Foreign keys take the member's other rows, and clear `createdBy` on their shared products. */
-export async function deleteUser(db: Db, id: string): Promise<void> {
-  await db.delete(products).where(and(eq(products.createdBy, id), isNull(products.name)));
-  await db.delete(users).where(eq(users.id, id));
+/** A phone's clock may be wrong, and acceptance cannot follow the account's creation. */
+export function creationTimes(acceptedAt: string, now: Date) {
+  const accepted = Math.min(Math.max(Date.parse(acceptedAt), 0), now.getTime());
+  return { disclaimerAcceptedAt: new Date(accepted), createdAt: now };
 }
