@@ -14,6 +14,7 @@ import { deleteExpiredRows } from './platform/housekeeping';
 import { createHttpServer } from './platform/http';
 import { Jobs } from './platform/jobs';
 import { readSettings, type Environment } from './platform/settings';
+import { Sockets } from './platform/sockets';
 import { HOUR, type Clock } from './platform/time';
 import { serveWebApp } from './platform/web-app';
 
@@ -51,9 +52,20 @@ export async function createApp(options: AppOptions): Promise<App> {
   jobs.every('delete expired rows', HOUR, deleteExpiredRows);
   http.addHook('onClose', () => jobs.stop());
 
+  const sockets = await Sockets.open(http, database, clock);
+
   const notices: string[] = [];
   const notice = (message: string) => void notices.push(message);
-  const api = new Api(http, { database, clock, jobs, settings, env, testPurchases, notice });
+  const api = new Api(http, {
+    database,
+    clock,
+    jobs,
+    sockets,
+    settings,
+    env,
+    testPurchases,
+    notice,
+  });
   for (const register of FEATURES) await register(api);
   await serveWebApp(http);
   return { http, jobs, notices };

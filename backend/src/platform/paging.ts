@@ -7,15 +7,20 @@ export const PAGE_SIZE = 20;
 
 const cursorSchema = z.tuple([z.iso.datetime().regex(/^2/), z.uuid()]);
 
+export function readCursor(cursor: string): [time: string, id: string] {
+  const { data } = cursorSchema.safeParse(cursor.split('_'));
+  if (data) return data;
+  throw fieldRefusal(422, 'invalid_input', 'cursor', 'That cursor is not one of ours.');
+}
+
 /** The condition for rows after a cursor, in a list ordered by `createdAt` and `id`, newest first. */
 export function olderThan(
   table: { createdAt: PgColumn; id: PgColumn },
   cursor: string | undefined,
 ): SQL | undefined {
   if (!cursor) return undefined;
-  const { data } = cursorSchema.safeParse(cursor.split('_'));
-  if (!data) throw fieldRefusal(422, 'invalid_input', 'cursor', 'That cursor is not one of ours.');
-  return sql`(${table.createdAt}, ${table.id}) < (${data[0]}::timestamptz, ${data[1]}::uuid)`;
+  const [time, id] = readCursor(cursor);
+  return sql`(${table.createdAt}, ${table.id}) < (${time}::timestamptz, ${id}::uuid)`;
 }
 
 /** Takes up to `PAGE_SIZE + 1` items: the extra one shows that there is a next page. */

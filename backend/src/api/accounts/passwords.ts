@@ -9,7 +9,11 @@ import { fieldRefusal, Refusal } from '../../platform/errors';
 import { resetRate, spendRate, type RateLimit } from '../../platform/rate-limits';
 import { HOUR, MINUTE } from '../../platform/time';
 
-export const FROM_ADDRESS: RateLimit = { name: 'sign-ins from an address', most: 300, windowMs: MINUTE };
+export const FROM_ADDRESS: RateLimit = {
+  name: 'sign-ins from an address',
+  most: 300,
+  windowMs: MINUTE,
+};
 /** Per account and address, so that a stranger's guesses do not lock the owner out. */
 const GUESSES: RateLimit = { name: 'password guesses', most: 10, windowMs: 15 * MINUTE };
 const GUESSES_FROM_ANYWHERE: RateLimit = {

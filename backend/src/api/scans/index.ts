@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { readCatalogue } from '../../domain/ingredients/catalogue';
 import { scoreLabel, type LabelText, type ScoredLabel } from '../../domain/labels/scoring';
+import { postScan } from '../../domain/posts/publishing';
 import { createOrReuseProduct, requireProduct } from '../../domain/products/queries';
 import { products, type ProductRow } from '../../domain/products/tables';
 import { payForLabel, readAllowance, requireScanLeft } from '../../domain/scans/allowance';
@@ -46,6 +47,7 @@ export function registerScans(api: Api): void {
       createdAt: now,
     };
     await db.insert(scans).values(scan);
+    await postScan(call, scan.id);
     return describeResult(call, scan, label, product);
   });
 

@@ -27,10 +27,12 @@ export const users = pgTable(
     disclaimerAcceptedAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex(UNIQUE_HANDLE).on(sql`lower(${table.handle}) text_pattern_ops`),
+  (table) => [
+    uniqueIndex(UNIQUE_HANDLE).on(sql`lower(${table.handle}) text_pattern_ops`),
     index().on(table.emailHash),
     index().on(table.phoneHash),
-    index().on(table.createdAt),],
+    index().on(table.createdAt),
+  ],
 );
 
 export type User = typeof users.$inferSelect;

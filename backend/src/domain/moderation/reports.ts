@@ -61,7 +61,9 @@ export async function fileReport(reporter: Viewer, report: NewReport): Promise<{
     .returning({ id: reports.id });
   if (earlier) return earlier;
   const id = randomUUID();
-  await db.insert(reports).values({ ...report, ...link, id, reporterId: member.id, createdAt: now });
+  await db
+    .insert(reports)
+    .values({ ...report, ...link, id, reporterId: member.id, createdAt: now });
   return { id };
 }
 

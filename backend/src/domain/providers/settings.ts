@@ -1,4 +1,8 @@
-import { PROVIDER_NAMES, providerRedirect, type Provider } from '@porescore/core/contract/providers';
+import {
+  PROVIDER_NAMES,
+  providerRedirect,
+  type Provider,
+} from '@porescore/core/contract/providers';
 import { API_PREFIX } from '@porescore/core/contract/route';
 import { importPKCS8, SignJWT } from 'jose';
 import { readFile } from 'node:fs/promises';

@@ -126,7 +126,10 @@ export function redeemTicket(
       if (refreshToken) await db.update(identities).set({ refreshToken }).where(isSame);
       return known.user;
     }
-    const created = await db.insert(users).values(creationTimes(disclaimerAcceptedAt, now)).returning();
+    const created = await db
+      .insert(users)
+      .values(creationTimes(disclaimerAcceptedAt, now))
+      .returning();
     const user = created[0]!;
     await db
       .insert(identities)
