@@ -58,7 +58,7 @@ export class DurableClient {
       send(...args).catch((error: { severity?: string }) => {
         if (error.severity === 'PANIC' || error.severity === 'FATAL') {
           this.panic = error;
-          client.execProtocolStream = client.execProtocolRaw = () => Promise.reject(error);
+          client.execProtocolRaw = () => Promise.reject(error);
         }
         throw error;
       });
