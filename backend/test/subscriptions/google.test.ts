@@ -91,6 +91,7 @@ describe('a purchase that replaces another', () => {
       await verify(owner, 'google', tokens[0]!);
       await verify(other, 'google', tokens[1]!);
       expect([await statusOf(owner), await statusOf(other)]).toEqual(['active', 'none']);
+      expect((await verify(owner, 'google', replaced.token)).body.purchase).toBe('lapsed');
     }
   });
 
