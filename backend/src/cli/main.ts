@@ -22,6 +22,7 @@ program
   .description('serve the app and its API; reads PORT, HOST, DATA_DIR and DATABASE_URL')
   .option('--test-purchases', 'accept test receipts, which give premium for nothing')
   .option('--memory', 'keep the database in memory, and forget it on exit')
+  .option('--demo', 'like --memory, with a small sample community')
   .action(async (options) => (await import('./serve')).serve(options));
 
 program

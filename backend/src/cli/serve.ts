@@ -3,12 +3,14 @@ import { openDatabase } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import { databaseLocation, readSettings } from '../platform/settings';
 import { SECOND } from '../platform/time';
+import { seedDemo } from './demo';
 
 const TIME_TO_FINISH_REQUESTS = 10 * SECOND;
 
 interface ServeOptions {
   testPurchases?: boolean;
   memory?: boolean;
+  demo?: boolean;
 }
 
 function stopRequested(): Promise<unknown> {
@@ -16,7 +18,7 @@ function stopRequested(): Promise<unknown> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
-export async function serve({ testPurchases, memory }: ServeOptions): Promise<void> {
+export async function serve({ testPurchases, demo, memory = demo }: ServeOptions): Promise<void> {
   const settings = readSettings(process.env);
   const database = await openDatabase(memory ? { kind: 'memory' } : databaseLocation(settings));
   try {
@@ -30,6 +32,7 @@ export async function serve({ testPurchases, memory }: ServeOptions): Promise<vo
           throw new OperatorError(`Port ${settings.PORT} is in use. Set PORT to another.`);
         });
       jobs.start();
+      if (demo) notices.push(...(await seedDemo(address, database.db)));
       for (const notice of notices) console.log(notice);
       console.log(`Pore Score is at ${address}`);
       await stopped;

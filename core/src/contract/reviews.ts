@@ -19,6 +19,7 @@ export const reviewContentSchema = z.object({
 });
 
 export const reviewSchema = reviewContentSchema.extend({
+  postId: idSchema,
   productId: idSchema,
   author: memberSchema,
   hidden: z.boolean(),

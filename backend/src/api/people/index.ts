@@ -36,8 +36,8 @@ export function registerPeople(api: Api): void {
   api.route(matchContacts, {
     options: {
       // A match changes nothing, and remembering its reply would store who knows whom.
-      async preHandler({ headers }) {
-        delete headers['idempotency-key'];
+      async preHandler(request) {
+        request.headers = { 'idempotency-key': undefined };
       },
     },
     prepare: ({ db, now, member, body }) =>

@@ -6,7 +6,6 @@ import { olderThan, PAGE_SIZE, toPage } from '../../platform/paging';
 import { users } from '../accounts/tables';
 import { describeMember, memberColumns, requireVisibleMember } from '../people/members';
 import { requirePost } from '../posts/lists';
-import { posts } from '../posts/tables';
 import { describePost, selectPosts, withIds } from '../posts/views';
 import { requireProduct } from '../products/queries';
 import { products } from '../products/tables';
@@ -15,22 +14,21 @@ import { reviews } from '../reviews/tables';
 import { eyesOf, seesReview, type Viewer } from '../visibility';
 import { reports } from './tables';
 
-async function postOfVisibleReview({ db, member }: Viewer, reviewId: string): Promise<string> {
-  const [post] = await db
-    .select({ id: posts.id })
+async function requireVisibleReview({ db, member }: Viewer, id: string): Promise<void> {
+  const [review] = await db
+    .select({ id: reviews.id })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.userId))
-    .innerJoin(posts, eq(posts.reviewId, reviews.id))
-    .where(and(eq(reviews.id, reviewId), seesReview(eyesOf(member))));
-  if (!post) throw notFound('review');
-  return post.id;
+    .where(and(eq(reviews.id, id), seesReview(eyesOf(member))));
+  if (!review) throw notFound('review');
 }
 
 /** Members report only what they can see, and nothing private reaches the queue. */
 async function linkToTarget(reporter: Viewer, { targetType, targetId }: NewReport) {
   switch (targetType) {
     case 'review':
-      return { postId: await postOfVisibleReview(reporter, targetId) };
+      await requireVisibleReview(reporter, targetId);
+      return { postId: targetId };
     case 'post':
       if ((await requirePost(reporter, targetId)).product.name === null) throw notFound('post');
       return { postId: targetId };

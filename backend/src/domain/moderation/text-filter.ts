@@ -7,7 +7,7 @@ const REFUSED = new Set(
   jizz nigger porn retard shit slut spastic tranny twat wank whore`.split(/\s+/),
 );
 const PREFIXES = /^(mother|bull|dip|horse|dumb)?$/i;
-const SUFFIXES = /^(t?[sy]|e[sd]|ers?|ing?|heads?|holes?|faces?|off|you|u)?$/i;
+const SUFFIXES = /^(t?[sy]|g?ots?|e[sd]|ers?|ing?|heads?|holes?|faces?|off|you|u)?$/i;
 
 const matcher = new RegExpMatcher({
   ...new DataSet<{ originalWord: string }>()

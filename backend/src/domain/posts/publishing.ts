@@ -47,9 +47,12 @@ export async function refreshFeedCandidates(db: Db, which: SQL): Promise<boolean
   return changed.length > 0;
 }
 
-export async function publishPost(author: Author, content: PostContent): Promise<string> {
+export async function publishPost(
+  author: Author,
+  content: PostContent,
+  id: string = randomUUID(),
+): Promise<string> {
   const { db, member, now, services } = author;
-  const id = randomUUID();
   await db
     .insert(posts)
     .values({ ...content, id, userId: member.id, feedCandidate: false, createdAt: now });

@@ -15,6 +15,7 @@ export const posts = pgTable(
     type: text({ enum: POST_TYPES }).notNull(),
     /** Null for a scan, whose own product counts: that changes when an unnamed one is named. */
     productId: uuid().references(() => products.id, { onDelete: 'cascade' }),
+    /** A review's post has the same id as the review. */
     reviewId: uuid()
       .unique()
       .references(() => reviews.id, { onDelete: 'cascade' }),

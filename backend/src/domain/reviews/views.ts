@@ -22,6 +22,7 @@ export function describeReviewContent(
 export function describeReview(viewer: Viewer, row: ReviewRow, author: MemberColumns): Review {
   return {
     ...describeReviewContent(viewer, row),
+    postId: row.id,
     productId: row.productId,
     author: describeMember(viewer, author),
     hidden: row.hidden,

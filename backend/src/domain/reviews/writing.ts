@@ -25,7 +25,7 @@ export async function addReview(
     throw new Refusal(409, 'review_exists', 'You have already reviewed this product.');
   }
   await replaceMedia(author, [], review.photoKeys, review.id);
-  await publishPost(author, { type: 'review', productId, reviewId: review.id });
+  await publishPost(author, { type: 'review', productId, reviewId: review.id }, review.id);
   await tallyReviews(db, eq(reviews.id, review.id), 1);
   return review;
 }
