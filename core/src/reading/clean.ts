@@ -3,13 +3,16 @@ import { decodeHTML } from 'entities';
 /** Stands where cleaning removed something, so that offsets stay those of the original text. */
 export const PADDING = '\0';
 
-const UNUSUAL = /&#?\w{2,8};|<\/?(?:br|p|b|i|u|em|strong|div|span|ul|li) ?\/?>|\r\n?|[^\n -~]/gi;
+const ENTITY = '&#?\\w{2,8};';
+const TAG = '</?(?:br|p|a|b|i|u|em|strong|sup|div|span|ul|li|td|tr|h\\d)\\b[^<>]{0,200}>';
+const TERMINAL_COLOUR = '\\x1b\\[[\\d;]*m';
+const UNUSUAL = new RegExp(`${ENTITY}|${TAG}|${TERMINAL_COLOUR}|\\r\\n?|[^\\n -~]`, 'gi');
 const INVISIBLE = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff\ufffd]/g;
-const LINE_TAG = /^<\/?(?:br|p|div|li)/i;
+const LINE_TAG = /^<\/?(?:br|p|div|li|tr|td|h\d)\b/i;
 
 const PLAIN_FORMS: [RegExp, string][] = [
   [/[\r\v\f\u0085\u2028\u2029]/, '\n'],
-  [/[،、؛\t]/, ','],
+  [/[،、؛]/, ','],
   [/[•●○◦▪■□◆◇♦‣⁃∙⋅·・･►▶✓✔¦]/, '|'],
   [/[‐-―−]/, '-'],
   [/。/, '.'],
@@ -48,7 +51,8 @@ const BRITISH: Record<string, string> = {
 const BRITISH_FORMS = /sulph|aluminium|olour|flavour|lysed|ised\b|glycerine\b/g;
 
 function plainForm(found: string): string {
-  if (found[0] === '<') return LINE_TAG.test(found) ? '\n' : PADDING;
+  if (found[0] === '<') return LINE_TAG.test(found) ? '\n' : ' ';
+  if (found[0] === '\x1b') return ' ';
   const character = (found[0] === '&' ? decodeHTML(found) : found).replace(INVISIBLE, '')[0];
   if (character === undefined) return PADDING;
   const plain = PLAIN_FORMS.find(([pattern]) => pattern.test(character));
@@ -93,15 +97,12 @@ export function plainNames(names: readonly string[]): string[] {
 
 export const keyOf = (plainName: string) => plainName.split(' ').reduce(extendKey, '');
 
-/** A stretch of the original text, on one line. */
+/** A stretch of the original text, on one line and without markup. */
 export function asPrinted(text: string): string {
-  const decoded = /[&<]/.test(text)
-    ? text.replace(UNUSUAL, (found) => (found[0] === '<' ? ' ' : decodeHTML(found)))
-    : text;
-  return /[^ -~]| {2}/.test(decoded)
-    ? decoded
-        .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-        .replace(/[^!-~\u00a1-\uffff]+|\s+/g, ' ')
-        .replace(/ +/g, ' ')
-    : decoded;
+  if (!/[^ -~]|[&<]| {2}/.test(text)) return text;
+  const visible = text.replace(UNUSUAL, (found) => {
+    if (found[0] === '&') return decodeHTML(found);
+    return found[0] === '<' || found < ' ' ? ' ' : found;
+  });
+  return visible.replace(/\s+/g, ' ').trim();
 }

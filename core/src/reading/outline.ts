@@ -9,8 +9,17 @@ export function titleOf(text: string, { title }: FoundList): string | null {
   return title.length > 0 ? printedText(text, title[0], title[title.length - 1]) : null;
 }
 
-function rangeOf({ title, heading, actives, main, mayContain }: FoundList): TextRange {
-  const segments = [...title, ...(heading ? [heading] : []), ...actives, ...main, ...mayContain];
+function rangeOf(
+  { title, heading, actives, main, mayContain }: FoundList,
+  isKit: boolean,
+): TextRange {
+  const segments = [
+    ...(isKit ? title : []),
+    ...(heading ? [heading] : []),
+    ...actives,
+    ...main,
+    ...mayContain,
+  ];
   return {
     start: segments.reduce((least, segment) => Math.min(least, startOf(segment)), Infinity),
     end: segments.reduce((most, segment) => Math.max(most, endOf(segment)), 0),
@@ -60,7 +69,7 @@ export function outline(text: string, lists: FoundList[], lexicon: Lexicon): Lab
   const [first] = lists;
   const last = lists[lists.length - 1];
   return {
-    ranges: lists.map(rangeOf),
+    ranges: lists.map((list) => rangeOf(list, lists.length > 1)),
     tidyText: lists.map((list) => tidy(text, list, lists.length > 1)).join('\n\n'),
     cutOff: {
       atStart: first !== undefined && lacksStart(text, first, lexicon),

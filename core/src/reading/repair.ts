@@ -18,7 +18,7 @@ const LONGEST_NAME_WORDS = 24;
 const keyOfWords = (words: Word[]) =>
   words.reduce((key, word) => (QUALIFIERS.has(word.key) ? key : extendKey(key, word.key)), '');
 /** With the letter of a grade such as PEG-180M. */
-const digitsOf = (key: string) => key.match(/\d+(?:[a-z]$)?/g)?.join('');
+const digitsOf = (key: string) => key.match(/\d+(?:[a-z]$)?/g)?.join(' ');
 
 export const named = ({ id, inciName, rating, evidence }: NamedIngredient): NamedIngredient => ({
   id,
@@ -48,6 +48,7 @@ function findRivals(key: string, lexicon: Lexicon): Rival[] {
 
 /** For slips that cross the spaces, as in "Cocamid opyl Betaine", which no single word explains. */
 function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexicon): Rival | null {
+  if (best?.key.replace(/\./g, '') === key) return best;
   if (
     !best ||
     best.edits > Math.min(2, editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0))

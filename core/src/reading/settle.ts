@@ -74,6 +74,8 @@ function startsAfter(unknown: Segment, name: Segment, context: Context): boolean
   if (name.gap === Gap.Glued) return false;
   if (first === 'aqua' || isBatchCode(unknown)) return true;
   if (isProse(unknown, lexicon)) {
+    if (name.words.some(({ dosed }) => dosed) && /^(?:purposes?|sunscreens?)$/.test(last))
+      return true;
     const mayStartList =
       name.ingredient === lexicon.water || (name.gap === Gap.Wrap && !hasFlag(name));
     return mayStartList && !PROSE_WORDS.has(last);
@@ -115,9 +117,8 @@ function areApart(
     if (left.ingredient.id === right.ingredient.id) return false;
     if (isUnlistedPlant(left.ingredient) && !PLANT_FORMS.has(lastKey(left)))
       return context.lostCommas > 1;
-    const isOftenModified =
-      hasFlag(right) && (right.words.length === 1 || PLANT_FORMS.has(lastKey(right)));
-    return !isOpenEnded(left) || (isMissingCommas(context, right) && !isOftenModified);
+
+    return !isOpenEnded(left) || (isMissingCommas(context, right) && !hasFlag(right));
   }
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);

@@ -50,7 +50,7 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (between === ' ') return Gap.Space;
   if (between === '-' || between === '') return Gap.Glued;
   if (between === ', ' || between === ',') return Gap.Comma;
-  const gap = between.replace(/[^\n,;|:.!?/\\&+ -]/g, '');
+  const gap = between.replace(/[^\n,;|:.!?/\\&+* -]/g, '');
   if (gap.includes(':'))
     return between === ':' && /\d\d$/.test(previous.key) && /^\d$/.test(key)
       ? Gap.Glued
@@ -58,7 +58,7 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (/[,;]/.test(gap)) return Gap.Comma;
   if (/\n *\n/.test(gap)) return Gap.Paragraph;
   if (/[.!?]/.test(gap) && !ABBREVIATIONS.has(previous.key)) return Gap.Stop;
-  if (/\n *[|-]/.test(gap)) return Gap.Line;
+  if (/\n *[|*-]/.test(gap)) return Gap.Line;
   if (gap.includes('|')) return Gap.Comma;
   if (/ -+[ \n]/.test(gap)) return Gap.Dash;
   if (/[&+]/.test(gap)) return Gap.And;
