@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { FREE_SCANS } from '@porescore/core/allowance';
+import { MAX_STEPS, slotFullMessage } from '@porescore/core/shelf';
+import { CREAM, LIPSTICK, scanOf } from '../backend/test/support/labels';
+import {
+  button,
+  expect,
+  field,
+  openAs,
+  openTab,
+  scanLabel,
+  scoreRing,
+  shown,
+  test,
+  type TestMember,
+} from './support';
+import { expectSteps, shelfItems, shelve, stepsOnServer } from './support/shelf';
+
+/** The web app fetches its ingredient table as it starts; a phone has it from the first. */
+async function openWithTable(page: Page, member: TestMember) {
+  await openAs(page, member);
+  await field(page, 'Ingredient list').fill(CREAM);
+  await expect(shown(page, '3 of 3 items recognised')).toBeVisible();
+}
+
+const shelfOnServer = async (member: TestMember) => (await member.get('/shelf')).body.items;
+
+test('check 10: offline, a list is scored, Save queues, and it syncs later', async ({
+  page,
+  context,
+  member,
+}) => {
+  await openWithTable(page, member);
+  await context.setOffline(true);
+  await scanLabel(page, CREAM, { name: 'Airport balm', brand: member.handle });
+  await expect(scoreRing(page, 70)).toBeVisible();
+  await button(page, 'Save to shelf').click();
+  await expect(shown(page, 'Saved on this phone')).toBeVisible();
+  expect(await shelfOnServer(member)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Saved on this phone')).toBeHidden();
+  expect(await shelfOnServer(member)).toMatchObject([
+    { product: { name: 'Airport balm', poreScore: 70 }, scan: { poreScore: 70 } },
+  ]);
+  await expect(scoreRing(page, 70)).toBeVisible();
+  await expect(button(page, 'On your shelf')).toBeVisible();
+});
+
+test('a scan that the server refuses at the limit opens the Paywall, and the save stays', async ({
+  page,
+  context,
+  member,
+}) => {
+  await openWithTable(page, member);
+  await context.setOffline(true);
+  for (let count = 0; count < FREE_SCANS; count += 1) await member.post('/scans', scanOf(CREAM));
+  await scanLabel(page, CREAM, { name: 'Eleventh', brand: member.handle });
+  await button(page, 'Save to shelf').click();
+  await expect(button(page, 'On your shelf')).toBeVisible();
+
+  await context.setOffline(false);
+  await button(page, 'Cancel').click();
+  await expect(scoreRing(page, 70)).toBeVisible();
+  await expect.poll(() => shelfOnServer(member)).toMatchObject([{ scan: null }]);
+  expect((await member.get('/scans')).body.items).toHaveLength(FREE_SCANS);
+});
+
+test('two tabs share the queue, and a refused write is shown', async ({ page, context, member }) => {
+  await shelve(member, ['Cleanser', 'Serum']);
+  await openAs(page, member, '/shelf?addTo=am');
+  const other = await context.newPage();
+  await other.goto('/shelf?addTo=pm');
+  for (const tab of [page, other]) await expect(shelfItems(tab)).toHaveCount(2);
+  await context.setOffline(true);
+  await page.getByRole('checkbox', { name: 'Cleanser in AM' }).click();
+  await other.getByRole('checkbox', { name: 'Serum in PM' }).click();
+  await expect(shown(page, 'Waiting to sync')).toHaveCount(2);
+  await other.close();
+
+  const names = Array.from({ length: MAX_STEPS }, (_, index) => `Step ${index + 1}`);
+  await shelve(member, names, 'am');
+  await context.setOffline(false);
+  await expect(page.getByRole('alert')).toContainText('Not saved: Add Cleanser to AM');
+  await expect(page.getByRole('alert')).toContainText(slotFullMessage('am'));
+  await expect.poll(() => stepsOnServer(member, 'pm')).toEqual(['1 Serum']);
+  await button(page, 'Dismiss').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a connection that hangs counts as offline', async ({ page, member }) => {
+  await openWithTable(page, member);
+  await page.route('**/api/**', () => {});
+  await scanLabel(page, CREAM, { name: 'Basement gel', brand: member.handle });
+  await button(page, 'Save to shelf').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Routine');
+  await expect(shown(page, 'You are offline')).toBeVisible({ timeout: 40_000 });
+
+  await page.unrouteAll();
+  await expect.poll(() => shelfOnServer(member), { timeout: 40_000 }).toHaveLength(1);
+  await expect(shown(page, 'You are offline')).toBeHidden();
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app restarts with no network, and its queue survives', async ({
+    page,
+    context,
+    member,
+  }) => {
+    await shelve(member, ['Cleanser'], 'am');
+    await openAs(page, member, '/routine');
+    await expectSteps(page, ['1 Cleanser']);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    for (const path of ['/terms', '/api/v1/health']) {
+      expect((await page.goto(path))?.fromServiceWorker()).toBe(false);
+    }
+
+    await context.setOffline(true);
+    await page.goto('/');
+    await scanLabel(page, LIPSTICK, { name: 'Tint', brand: member.handle });
+    await button(page, 'Add to routine').click();
+    await page.getByRole('checkbox', { name: 'AM routine' }).click();
+    await button(page, 'Add').click();
+    await expect(button(page, 'On your shelf')).toBeVisible();
+    await page.reload();
+    await expect(scoreRing(page, 100)).toBeVisible();
+    await page.goto('/routine');
+    await expectSteps(page, ['1 Cleanser', '2 Tint']);
+    await shown(page, 'Cleanser').tap();
+    await expect(scoreRing(page, 70)).toBeVisible();
+
+    await context.setOffline(false);
+    await expect.poll(() => stepsOnServer(member, 'am')).toEqual(['1 Cleanser', '2 Tint']);
+    expect((await member.get('/scans')).body.items).toHaveLength(1);
+  });
+});
