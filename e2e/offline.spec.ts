@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { FREE_SCANS } from '@porescore/core/allowance';
 import { MAX_STEPS, slotFullMessage } from '@porescore/core/shelf';
 import { CREAM, LIPSTICK, scanOf } from '../backend/test/support/labels';
@@ -66,7 +66,11 @@ test('a scan that the server refuses at the limit opens the Paywall, and the sav
   expect((await member.get('/scans')).body.items).toHaveLength(FREE_SCANS);
 });
 
-test('two tabs share the queue, and a refused write is shown', async ({ page, context, member }) => {
+test('two tabs share the queue, and a refused write is shown', async ({
+  page,
+  context,
+  member,
+}) => {
   await shelve(member, ['Cleanser', 'Serum']);
   await openAs(page, member, '/shelf?addTo=am');
   const other = await context.newPage();
@@ -90,16 +94,19 @@ test('two tabs share the queue, and a refused write is shown', async ({ page, co
 
 test('a connection that hangs counts as offline', async ({ page, member }) => {
   await openWithTable(page, member);
-  await page.route('**/api/**', () => {});
+  const hanging: Route[] = [];
+  await page.route('**/api/**', (route) => void hanging.push(route));
   await scanLabel(page, CREAM, { name: 'Basement gel', brand: member.handle });
   await button(page, 'Save to shelf').click();
   await button(page, 'Back').click();
   await openTab(page, 'Routine');
-  await expect(shown(page, 'You are offline')).toBeVisible({ timeout: 40_000 });
+  const banner = page.getByRole('status').getByText('You are offline');
+  await expect(banner).toBeVisible({ timeout: 40_000 });
 
-  await page.unrouteAll();
+  await page.route('**/api/**', (route) => route.continue());
+  await Promise.allSettled(hanging.map((route) => route.abort()));
   await expect.poll(() => shelfOnServer(member), { timeout: 40_000 }).toHaveLength(1);
-  await expect(shown(page, 'You are offline')).toBeHidden();
+  await expect(banner).toBeHidden();
 });
 
 test.describe('with the service worker', () => {

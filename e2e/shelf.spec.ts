@@ -88,7 +88,7 @@ test('a result is named and added, is refused by a full routine, and can be stop
   await scanLabel(page, CREAM);
   await button(page, 'Add to routine').click();
   await field(page, 'Product name').last().fill(`Balm ${member.handle}`);
-  await page.keyboard.press('Enter');
+  await button(page, 'Save name').click();
 
   await page.getByRole('checkbox', { name: 'AM routine' }).click();
   await button(page, 'Add').click();

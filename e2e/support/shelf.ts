@@ -15,8 +15,11 @@ export async function shelve(member: TestMember, names: string[], slot?: 'am' | 
 }
 
 export async function stepsOnServer(member: TestMember, slot: 'am' | 'pm'): Promise<string[]> {
-  const steps: { position: number; productId: string }[] = (await member.get('/routines')).body[slot];
-  const items: { product: { id: string; name: string } }[] = (await member.get('/shelf')).body.items;
+  const steps: { position: number; productId: string }[] = (await member.get('/routines')).body[
+    slot
+  ];
+  const items: { product: { id: string; name: string } }[] = (await member.get('/shelf')).body
+    .items;
   const names = new Map(items.map(({ product }) => [product.id, product.name]));
   return steps.map(({ position, productId }) => `${position} ${names.get(productId)}`);
 }
@@ -36,6 +39,8 @@ export async function expectSteps(page: Page, expected: string[]) {
 export async function slide(row: Locator, by: { x: number; y: number }, holdMs: number) {
   const MOVES = 12;
   const page = row.page();
+  // The list ignores touches until it has measured its rows and placed them absolutely.
+  await expect(page.locator('[style*="position: absolute"]').filter({ has: row })).toHaveCount(1);
   await row.click({ trial: true });
   const box = (await row.boundingBox())!;
   const start = { x: box.x + box.width * 0.7, y: box.y + box.height / 2 };

@@ -18,14 +18,12 @@ export async function buildServiceWorker(exportFolder: string): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,
-    // A tab that is never closed would otherwise keep an old release for good.
-    skipWaiting: true,
     runtimeCaching: [
       {
         // Too large to fetch for a member who only types. The names change with the content.
         urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/ocr/'),
         handler: 'CacheFirst',
-        options: { cacheName: 'recogniser', expiration: { maxEntries: 12 } },
+        options: { cacheName: 'recogniser', expiration: { maxEntries: 40 } },
       },
     ],
   });

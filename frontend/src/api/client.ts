@@ -1,4 +1,4 @@
-import { useConnection } from '@/store/connection';
+import { noteContact } from '@/store/connection';
 import { expireSession, useSession } from '@/store/session';
 import { createCall, type Call } from './http';
 
@@ -11,7 +11,7 @@ export function callAs(token: () => string | null): Call {
     serverUrl,
     token,
     onSignedOut: (refused) => void expireSession(refused),
-    onContact: (isAnswering) => useConnection.setState({ isAnswering }),
+    onContact: noteContact,
   });
 }
 

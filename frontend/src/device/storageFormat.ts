@@ -14,21 +14,21 @@ export interface Storage {
 }
 
 /** Part of every key. A release that changes a stored shape moves the old keys to the next one. */
-const FORMAT = 'porescore/v1/';
+export const KEY_PREFIX = 'porescore/v1/';
 
 export function jsonStorage(texts: TextStorage): Storage {
   return {
     async get<Value>(key: string) {
-      const text = await texts.getItem(FORMAT + key);
+      const text = await texts.getItem(KEY_PREFIX + key);
       return text === null ? null : (JSON.parse(text) as Value);
     },
-    set: (key, value) => texts.setItem(FORMAT + key, JSON.stringify(value)),
-    remove: (key) => texts.removeItem(FORMAT + key),
+    set: (key, value) => texts.setItem(KEY_PREFIX + key, JSON.stringify(value)),
+    remove: (key) => texts.removeItem(KEY_PREFIX + key),
     async keys(prefix) {
       const keys = await texts.getAllKeys();
       return keys
-        .filter((key) => key.startsWith(FORMAT + prefix))
-        .map((key) => key.slice(FORMAT.length));
+        .filter((key) => key.startsWith(KEY_PREFIX + prefix))
+        .map((key) => key.slice(KEY_PREFIX.length));
     },
   };
 }

@@ -4,13 +4,11 @@ import { createTurns } from '@/lib/turns';
 export interface Tabs {
   /** Runs the task while no other copy runs one. */
   exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
-  /** Tells the other copies that what is stored under a topic has changed. */
-  announce(topic: string): void;
-  listen(topic: string, listener: () => void): () => void;
+  /** Reports when another copy changes `storage` under the prefix. */
+  watch(prefix: string, listener: () => void): () => void;
 }
 
 export const tabs: Tabs = {
   exclusively: createTurns(),
-  announce: () => undefined,
-  listen: () => () => undefined,
+  watch: () => () => undefined,
 };

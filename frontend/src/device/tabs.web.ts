@@ -1,16 +1,28 @@
 import { createTurns } from '@/lib/turns';
+import { KEY_PREFIX } from './storageFormat';
 import type { Tabs } from './tabs';
 
-const NAME = 'porescore';
-const channel = new BroadcastChannel(NAME);
+/** A replay removes rows by the dozen, and each raises an event. */
+const SETTLE_MS = 30;
 
 export const tabs: Tabs = {
   // Plain HTTP on a local network has no Web Locks. Idempotency keys still make each write count once.
-  exclusively: isSecureContext ? (task) => navigator.locks.request(NAME, task) : createTurns(),
-  announce: (topic) => channel.postMessage(topic),
-  listen(topic, listener) {
-    const onMessage = ({ data }: MessageEvent) => data === topic && listener();
-    channel.addEventListener('message', onMessage);
-    return () => channel.removeEventListener('message', onMessage);
+  exclusively: isSecureContext
+    ? (task) => navigator.locks.request('porescore', task)
+    : createTurns(),
+
+  // A BroadcastChannel will not do: its message can arrive before localStorage shows the change.
+  watch(prefix, listener) {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function onStorage({ key }: StorageEvent) {
+      if (key !== null && !key.startsWith(KEY_PREFIX + prefix)) return;
+      clearTimeout(timer);
+      timer = setTimeout(listener, SETTLE_MS);
+    }
+    addEventListener('storage', onStorage);
+    return () => {
+      clearTimeout(timer);
+      removeEventListener('storage', onStorage);
+    };
   },
 };

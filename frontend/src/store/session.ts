@@ -29,7 +29,7 @@ export function restoreSession(): Promise<void> {
 }
 
 export function followOtherTabs(): () => void {
-  return tabs.listen(SESSION, () => void restoreSession());
+  return tabs.watch(SESSION, () => void restoreSession());
 }
 
 export function beginSession(token: string, member: Me): Promise<void> {
@@ -39,7 +39,6 @@ export function beginSession(token: string, member: Me): Promise<void> {
     await tokenStorage.set(token);
     await storage.set(SESSION, member);
     useSession.setState({ member, token, expired: false });
-    tabs.announce(SESSION);
   });
 }
 
@@ -63,7 +62,6 @@ export function endSession(expired = false): Promise<void> {
     if ((await tokenStorage.get()) !== token) return;
     await tokenStorage.remove();
     await storage.remove(SESSION);
-    tabs.announce(SESSION);
   });
 }
 

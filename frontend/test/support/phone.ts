@@ -69,7 +69,7 @@ export class Phone {
       call: this.connect(),
       storage: jsonStorage(disk),
       bulkStorage: jsonStorage(inChunks(disk)),
-      tabs: { exclusively, announce() {}, listen: () => () => {} },
+      tabs: { exclusively, watch: () => () => {} },
       newId: randomUUID,
       hasNetwork: () => this.hasNetwork,
       beforeReplay: () => this.beforeReplay(),

@@ -37,7 +37,6 @@ export class SyncEngine {
   view: View;
   private readonly ledger: Ledger;
   private readonly stopped = new AbortController();
-  private readonly topic: string;
   private readonly stopListening: () => void;
   private running: Promise<void> | null = null;
   private isRunWanted = false;
@@ -51,8 +50,7 @@ export class SyncEngine {
   constructor(private readonly options: EngineOptions) {
     this.ledger = new Ledger(options);
     this.view = createView(this.ledger);
-    this.topic = `queue/${options.memberId}`;
-    this.stopListening = options.tabs.listen(this.topic, () => {
+    this.stopListening = options.tabs.watch(this.ledger.keys.entry, () => {
       // The tab that made a write may close before it is sent.
       void this.load().then(() => this.ledger.waiting.length > 0 && this.sendSoon());
     });
@@ -131,9 +129,8 @@ export class SyncEngine {
     this.options.onChange(this.view);
   }
 
-  private async store(change: () => Promise<unknown>): Promise<void> {
-    const result = await change().catch(() => Promise.reject(new NotSaved(STORAGE_MESSAGE)));
-    if (result !== false) this.options.tabs.announce(this.topic);
+  private async store(change: () => Promise<void>): Promise<void> {
+    await change().catch(() => Promise.reject(new NotSaved(STORAGE_MESSAGE)));
     this.publish();
   }
 
@@ -159,7 +156,7 @@ export class SyncEngine {
     const { ledger, options } = this;
     const [receipts] = await Promise.allSettled([options.beforeReplay()]);
     const hold = receipts.status === 'rejected' && isTemporary(receipts.reason) && receipts.reason;
-    await this.store(() => ledger.load().then(() => false));
+    await this.store(() => ledger.load());
     let isAtLimit = false;
     try {
       for (let entry; (entry = ledger.waiting[0]);) {

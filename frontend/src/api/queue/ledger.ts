@@ -42,6 +42,7 @@ export class Ledger {
   hasDownloaded = false;
   /** When the member made scans that were still unsent at a sign-out. */
   abandonedScans: string[] = [];
+  readonly keys;
 
   private revision: string | null = null;
   private settled: string[] = [];
@@ -49,7 +50,6 @@ export class Ledger {
   private isChanged = false;
   private isClosed = false;
   private readonly turns = createTurns();
-  private readonly keys;
 
   constructor(private readonly options: LedgerOptions) {
     const { memberId } = options;
@@ -143,10 +143,9 @@ export class Ledger {
     });
   }
 
-  /** Whether there was anything to save. */
-  checkpoint(): Promise<boolean> {
+  checkpoint(): Promise<void> {
     return this.inTurn(async () => {
-      if (!this.isChanged) return false;
+      if (!this.isChanged) return;
       const saved: Checkpoint = {
         revision: this.options.newId(),
         records: flatten(this.confirmed),
@@ -161,7 +160,6 @@ export class Ledger {
       this.unsaved = [];
       this.isChanged = false;
       await this.removeRows(unsaved);
-      return true;
     });
   }
 

@@ -28,7 +28,7 @@ export function RoutineScreen() {
   const scrollRef = useAnimatedRef<ScrollView>();
   const [slot, setSlot] = useState<Slot>('am');
   const scheme = useContext(SchemeContext);
-  const { tile } = usePalette();
+  const { page, tile } = usePalette();
   const isFocused = useIsFocused();
   const isNight = slot === 'pm';
   const stepCount = routines[slot].length;
@@ -52,7 +52,9 @@ export function RoutineScreen() {
         <Text variant="caption" color="secondary">
           Hold and drag to reorder. Swipe left to remove.
         </Text>
-        <StepList slot={slot} scrollRef={scrollRef} />
+        <SchemeContext value={scheme}>
+          <StepList slot={slot} scrollRef={scrollRef} />
+        </SchemeContext>
         {stepCount < MAX_STEPS ? (
           <Button label="Add from shelf" icon="add" onPress={addFromShelf} />
         ) : (
@@ -68,7 +70,7 @@ export function RoutineScreen() {
       {isNight && isFocused && <StatusBar style="light" />}
       <Screen
         title="Routine"
-        backdrop={isNight ? gradients.night : scheme === 'light' ? tile : undefined}
+        backdrop={isNight ? gradients.night : [page, tile[1]]}
         scrollRef={scrollRef}
         refreshControl={<RefreshControl {...refresh} />}
         actions={

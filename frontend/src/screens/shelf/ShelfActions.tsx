@@ -45,7 +45,6 @@ export function ShelfActions({ product, score, ensureNamed }: ProductActionProps
           <Button
             label="On your shelf"
             variant="soft"
-            icon="checkmark"
             style={styles.button}
             onPress={() => setSheet('item')}
           />

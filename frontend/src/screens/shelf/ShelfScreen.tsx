@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   MAX_STEPS,
   SHELF_STATUSES,
@@ -11,7 +11,7 @@ import {
 } from '@porescore/core/shelf';
 import { countOf } from '@porescore/core/wording';
 import { useShelf, type ShelfEntry } from '@/api/shelf';
-import { Button, Column, listPadding, Screen, Segments, Text } from '@/components/base';
+import { Button, Chip, Column, listPadding, Row, Screen, Text } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { EmptyState, ErrorState, LoadingState, OfflineBanner } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
@@ -27,6 +27,16 @@ const FILTERS = [
 ];
 
 const keyOf = (entry: ShelfEntry) => entry.product.id;
+
+/** The disclaimer comes first, since the end of a long shelf is seldom seen. */
+function Preface() {
+  return (
+    <Column style={styles.preface}>
+      <OfflineBanner message="Changes are saved on this phone and sent later." />
+      <Disclaimer />
+    </Column>
+  );
+}
 
 export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
   const { items, routines, find, isPending, error } = useShelf();
@@ -44,7 +54,7 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
     ({ item }: { item: ShelfEntry }) => (
       <ShelfRow entry={item} addTo={addTo} onOpen={open} onOptions={setOptionsFor} />
     ),
-    [addTo, open],
+    [addTo, open, setOptionsFor],
   );
   const title = addTo ? `Shelf: add to ${SLOT_NAMES[addTo]}` : 'Shelf';
 
@@ -92,10 +102,19 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
         </Text>
       }
     >
-      <Column style={styles.controls}>
-        <Segments label="Show" options={FILTERS} value={filter} onChange={showOnly} />
-        <OfflineBanner message="Changes are saved on this phone and sent later." />
-      </Column>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
+        <Row gap="sm" role="radiogroup" aria-label="Show" style={styles.chips}>
+          {FILTERS.map(({ value, label }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={value === filter}
+              onPress={() => showOnly(value)}
+              style={styles.chip}
+            />
+          ))}
+        </Row>
+      </ScrollView>
       <FlashList
         ref={list}
         testID="shelf-list"
@@ -112,7 +131,7 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
             action={{ label: 'Show all', onPress: () => setFilter(null) }}
           />
         }
-        ListFooterComponent={shown.length > 0 ? Disclaimer : null}
+        ListHeaderComponent={Preface}
         {...refresh}
       />
       {selected && <ShelfItemSheet entry={selected} onClose={() => setOptionsFor(null)} />}
@@ -122,5 +141,8 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
 
 const styles = StyleSheet.create({
   count: { paddingRight: spacing.sm },
-  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  filters: { flexGrow: 0, flexShrink: 0 },
+  chips: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  chip: { paddingHorizontal: spacing.md },
+  preface: { paddingBottom: spacing.md },
 });
