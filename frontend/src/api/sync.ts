@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { create } from 'zustand';
 import { bulkStorage, storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
@@ -21,6 +21,11 @@ const tasksBeforeReplay = new Set<() => Promise<unknown>>();
 let engine: SyncEngine | null = null;
 let refreshedAt = 0;
 
+/** Not `randomUUID`, which a browser withholds over plain HTTP. */
+function newId(): string {
+  return [...getRandomValues(new Uint32Array(4))].map((part) => part.toString(36)).join('-');
+}
+
 export function openQueue(memberId: string, token: string, onScanLimit: () => void): SyncEngine {
   refreshedAt = Date.now();
   engine = new SyncEngine({
@@ -29,7 +34,7 @@ export function openQueue(memberId: string, token: string, onScanLimit: () => vo
     storage,
     bulkStorage,
     tabs,
-    newId: randomUUID,
+    newId,
     hasNetwork: () => useConnection.getState().hasNetwork,
     async beforeReplay() {
       for (const task of tasksBeforeReplay) await task();
@@ -53,7 +58,7 @@ export function queue(): SyncEngine {
 }
 
 export function commands(): Commands {
-  return commandsOf(queue(), randomUUID);
+  return commandsOf(queue(), newId);
 }
 
 /** The task runs ahead of every replay. While it fails for a temporary reason, scans are held. */

@@ -12,6 +12,8 @@ import { createView, type View } from './view';
 import { costsAScan, type Entry, type Write } from './writes';
 
 const CHECKPOINT_EVERY = 50;
+/** Redrawing after every write would double the time of a long replay. */
+const REDRAW_MS = 250;
 const STUCK_AFTER_ERRORS = 3;
 const STORAGE_MESSAGE = 'This could not be saved on your phone. Free some storage and try again.';
 
@@ -46,6 +48,7 @@ export class SyncEngine {
   private serverErrors = 0;
   private error: Error | null = null;
   private repliesTaken = 0;
+  private publishedAt = 0;
 
   constructor(private readonly options: EngineOptions) {
     this.ledger = new Ledger(options);
@@ -126,6 +129,7 @@ export class SyncEngine {
     if (this.stopped.signal.aborted) return;
     const isStuck = this.serverErrors >= STUCK_AFTER_ERRORS;
     this.view = createView(this.ledger, this.error, isStuck);
+    this.publishedAt = Date.now();
     this.options.onChange(this.view);
   }
 
@@ -139,7 +143,12 @@ export class SyncEngine {
     this.retry = undefined;
     try {
       if (!this.options.hasNetwork()) throw new ConnectionLost();
-      await this.options.tabs.exclusively(() => this.exchange());
+      const hold = await this.options.beforeReplay().then(
+        () => null,
+        (error: Error) => (isTemporary(error) ? error : null),
+      );
+      await this.options.tabs.exclusively(() => this.exchange(hold));
+      if (hold) throw hold;
       this.error = null;
       this.failures = 0;
     } catch (error) {
@@ -152,15 +161,13 @@ export class SyncEngine {
     this.publish();
   }
 
-  private async exchange(): Promise<void> {
+  /** `hold` is why a receipt could not be sent. The server would refuse the scans it pays for. */
+  private async exchange(hold: Error | null): Promise<void> {
     const { ledger, options } = this;
-    const [receipts] = await Promise.allSettled([options.beforeReplay()]);
-    const hold = receipts.status === 'rejected' && isTemporary(receipts.reason) && receipts.reason;
     await this.store(() => ledger.load());
     let isAtLimit = false;
     try {
       for (let entry; (entry = ledger.waiting[0]);) {
-        // Without its receipt, the server would refuse a scan that has been paid for.
         if (hold && costsAScan(entry)) throw hold;
         if ((await this.replay(entry)) === 'limit' && !isAtLimit) {
           isAtLimit = true;
@@ -172,7 +179,6 @@ export class SyncEngine {
     } finally {
       await this.store(() => ledger.checkpoint());
     }
-    if (hold) throw hold;
   }
 
   /** Full storage must not keep writes from the server. The run's last checkpoint reports it. */
@@ -187,7 +193,9 @@ export class SyncEngine {
       await this.ledger.confirm(outcome.apply, entry.id);
       this.repliesTaken += 1;
       this.serverErrors = 0;
-      this.publish();
+      // A scan leaves the unsent count in the same step as it joins the server's.
+      const isDue = Date.now() - this.publishedAt > REDRAW_MS || this.ledger.waiting.length === 0;
+      if (isDue || outcome.scanAllowance) this.publish();
       if (outcome.scanAllowance) onMember({ id: memberId, scanAllowance: outcome.scanAllowance });
     } catch (error) {
       if (!(error instanceof Refusal) || error.status === 401) throw error;
