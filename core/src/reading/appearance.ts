@@ -4,7 +4,7 @@ import { isSystematic } from './spelling';
 import { LEAD_INS, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, QUALIFIERS } from './wordLists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
-const CHEMICAL_ENDING = /[a-z]{3}(?:yl|ate|ide|ol|one|ene|ane|ium|ose|in|polymer)$/;
+const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
 const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
 const RARELY = 0.08;
 
@@ -14,7 +14,8 @@ export const lastKey = ({ words }: Segment) => words[words.length - 1]?.key ?? '
 export function isNameLike({ words }: Segment, { vocabulary }: Lexicon): boolean {
   const long = words.filter(({ key }) => key.length > 2);
   const familiar = long.filter(
-    ({ key }) => (vocabulary.has(key) && !/^\d/.test(key)) || CHEMICAL_ENDING.test(key),
+    ({ key }) =>
+      (vocabulary.has(key) && !/^\d/.test(key)) || NOUN_ENDING.test(key) || /(?:yl|ium)$/.test(key),
   );
   return familiar.length > 0 && familiar.length * 2 >= long.length;
 }
@@ -66,4 +67,17 @@ export function endsName(key: string, { vocabulary }: Lexicon): boolean {
 export function isOpenEnded({ words }: Segment): boolean {
   const [stem, number] = words.slice(-2);
   return /^(?:peg|ppg|polyglyceryl) \d+$/.test(`${stem?.key} ${number?.key}`);
+}
+
+/** A word that names mostly start with, such as a genus. */
+export function opensName(key: string, { vocabulary }: Lexicon): boolean {
+  const use = vocabulary.get(key);
+  return use !== undefined && use.first >= use.total * 0.6 && key.length > 3;
+}
+
+/** Unknown words that end as a name does. */
+export function looksComplete(unknown: Segment, lexicon: Lexicon): boolean {
+  const last = lastKey(unknown);
+  if (/^\d+$/.test(last) || PLANT_FORMS.has(last)) return unknown.words.length > 1;
+  return endsName(last, lexicon) || NOUN_ENDING.test(last);
 }

@@ -42,7 +42,13 @@ function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): num
   const lastGap = opening.gap >= Gap.Line ? Gap.Stop : Gap.Comma;
   let at = marker + 2;
   for (let next; (next = segments[at]); at++) {
-    if (next.marker || next.gap > lastGap || next.ingredient === lexicon.water) break;
+    const isIntroduced =
+      next.gap === Gap.Colon &&
+      !segments[at - 1]?.ingredient &&
+      (segments[at - 1]?.gap ?? Gap.Line) !== Gap.Wrap;
+    if (next.marker || (next.gap > lastGap && !isIntroduced) || next.ingredient === lexicon.water)
+      break;
+    if (isIntroduced) continue;
     const startsLine = next.gap === Gap.Wrap || next.gap >= Gap.Line;
     if (
       startsLine &&

@@ -3,7 +3,7 @@ import { readColour } from './colours';
 import type { Lexicon, Species } from './lexicon';
 import type { Neighbour } from './nearby';
 import { isPlantWord, isUnlistedPlant, readBareSpecies, readPlant } from './plants';
-import { editsAllowed, guessWord } from './spelling';
+import { editsAllowed, guessWord, SLIP } from './spelling';
 import { Gap, type Word } from './tokenise';
 import type { NamedIngredient } from './types';
 import { QUALIFIERS } from './wordLists';
@@ -19,7 +19,7 @@ export interface Candidate {
 }
 
 const DOUBT = { qualifier: 0.1, rebuilt: 0.2, unlisted: 2.5, bareSpecies: 6, bracketRead: -0.1 };
-const MOST_WORDS = 40;
+export const MOST_NAME_WORDS = 40;
 const MOST_PLANT_WORDS = 8;
 
 /** Lists the names that start at a word, by walking the table's keys one word at a time. */
@@ -38,7 +38,7 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
   function offer(to: number, ingredient: NamedIngredient, edits: number, doubt: number) {
     found.push({ to, ingredient, edits, doubt });
     const next = words[to];
-    if (next && next.gap < Gap.Slash && QUALIFIERS.has(next.key) && to - from < MOST_WORDS) {
+    if (next && next.gap < Gap.Slash && QUALIFIERS.has(next.key) && to - from < MOST_NAME_WORDS) {
       offer(to + 1, ingredient, edits, doubt + 2 * DOUBT.qualifier);
     }
   }
@@ -115,7 +115,7 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
 
   function walk(key: string, at: number, edits: number, doubt: number) {
     const word = words[at];
-    if (!word || word.marker || at - from >= MOST_WORDS) return;
+    if (!word || word.marker || at - from >= MOST_NAME_WORDS) return;
     if (at > from && (word.gap === Gap.Colon || (word.gap >= Gap.Stop && word.key === 'water')))
       return;
     take(extendKey(key, word.key), word, at, edits, doubt);
@@ -136,7 +136,7 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
     mayGuess = withGuesses;
     walk('', from, 0, 0);
     const colour = withGuesses ? readColour(words, from, lexicon) : null;
-    if (colour) offer(colour.to, colour.ingredient, colour.isRepaired ? 0.5 : 0, DOUBT.rebuilt);
+    if (colour) offer(colour.to, colour.ingredient, colour.isRepaired ? SLIP : 0, DOUBT.rebuilt);
     return found;
   };
 }

@@ -7,6 +7,7 @@ import type { NamedIngredient, ReadItem } from './types';
 /** The text of some neighbouring segments, with any bracket that it cuts through closed. */
 export function printedText(text: string, first: Segment | undefined, last = first): string {
   const printed = asPrinted(text.slice(startOf(first), endOf(last)));
+  if (!printed.includes('(') && !printed.includes(')')) return printed;
   const opening = printed.lastIndexOf('(');
   const closing = printed.indexOf(')');
   if (opening > printed.lastIndexOf(')')) return `${printed})`;

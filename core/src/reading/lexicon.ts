@@ -56,7 +56,7 @@ export function createLexicon({ ingredients }: IngredientTable) {
 
   function learnSpecies(words: string[], owner: Ingredient, isInciName: boolean) {
     const speciesWords = speciesWordsOf(words);
-    if (!speciesWords) return;
+    if (!speciesWords || PLANT_PARTS.has(speciesWords[0] ?? '')) return;
     const key = speciesWords.join('');
     if (isInciName) {
       const known = species.get(key) ?? { name: speciesWords.join(' '), key, ingredients: [] };

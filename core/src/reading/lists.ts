@@ -101,8 +101,9 @@ function assemble(blocks: Block[], lexicon: Lexicon): FoundList[] {
 
 /** Shops print actives as bullets with a percentage above the list, which then leaves them out. */
 function findLooseActives(blocks: Block[], list: FoundList): Segment[] {
-  const listed = new Set(list.main.map(({ ingredient }) => ingredient));
   const start = startOf(list.main[0]);
+  if (start === 0) return [];
+  const listed = new Set(list.main.map(({ ingredient }) => ingredient));
   return blocks
     .flatMap(({ title, segments }) => [...title, ...segments])
     .filter(

@@ -7,7 +7,7 @@ import type { Lexicon } from './lexicon';
 import { isPlantWord, isUnlistedPlant } from './plants';
 import { hasFlag, segment, segmentOf, type Segment } from './segment';
 import { settle } from './settle';
-import { differsInMeaning, editsAllowed, isSystematic } from './spelling';
+import { differsInMeaning, editsAllowed, isSystematic, SLIP } from './spelling';
 import { Gap, type Word } from './tokenise';
 import type { NamedIngredient } from './types';
 import { QUALIFIERS } from './wordLists';
@@ -48,11 +48,9 @@ function findRivals(key: string, lexicon: Lexicon): Rival[] {
 
 /** For slips that cross the spaces, as in "Cocamid opyl Betaine", which no single word explains. */
 function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexicon): Rival | null {
-  if (best?.key.replace(/\./g, '') === key) return best;
-  if (
-    !best ||
-    best.edits > Math.min(2, editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0))
-  )
+  if (!best || best.edits === 0) return null;
+  if (best.key.replace(/\./g, '') === key) return best;
+  if (best.edits > Math.min(2, editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0)))
     return null;
   const strange = words.filter(
     (word) => !lexicon.vocabulary.has(word.key) && !best.key.includes(word.key),
@@ -97,7 +95,7 @@ function readAside(unknown: Segment, lexicon: Lexicon): Segment[] | null {
   if (isFlagged(first.ingredient) && (isChemical || (!isInciName(first) && after.length === 0)))
     return null;
   const isGuess = isFlagged(first.ingredient) && !isInciName(first);
-  return [segmentOf(unknown.words, first.ingredient, first.edits + (isGuess ? 0.5 : 0))];
+  return [segmentOf(unknown.words, first.ingredient, first.edits + (isGuess ? SLIP : 0))];
 }
 
 /** Flagged names inside an unread item, and the flagged forms of a species that it starts with. */
@@ -140,7 +138,7 @@ function review(item: Segment, lexicon: Lexicon): Segment {
   return {
     ...item,
     ingredient: isCloseCall ? null : repair,
-    edits: isCloseCall || !repair ? 0 : Math.max(edits, 0.5),
+    edits: isCloseCall || !repair ? 0 : Math.max(edits, SLIP),
     suggestions: suggestions.slice(0, MOST_SUGGESTIONS).map(named),
   };
 }

@@ -1,8 +1,10 @@
 import { isFlagged } from '../score';
-import { createCandidateFinder, type Candidate } from './candidates';
+import { createCandidateFinder, MOST_NAME_WORDS, type Candidate } from './candidates';
+import { extendKey } from './clean';
 
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
+import { SLIP } from './spelling';
 import { Gap, type Word } from './tokenise';
 import type { NamedIngredient } from './types';
 
@@ -54,70 +56,105 @@ export const join = (parts: Segment[], reading: Segment | null) =>
     reading?.edits,
   );
 
-function cutCost({ gap }: Word): number {
+function cutCost(word: Word | undefined): number {
+  if (!word || word.marker) return 0;
+  const { gap } = word;
   if (gap >= Gap.And) return 0;
   if (gap === Gap.Slash) return COST.cutAtSlash;
   return gap === Gap.Glued ? COST.cutInWord : COST.cutAtSpace - (gap === Gap.Wrap ? 0.1 : 0);
 }
 
+function startsItem(words: Word[], at: number): boolean {
+  const word = words[at];
+  return (
+    at === 0 ||
+    !word ||
+    word.gap >= Gap.Dash ||
+    word.marker !== null ||
+    Boolean(words[at - 1]?.marker)
+  );
+}
+
+/** Most items are a name exactly as printed, and need no search. They are listed by first word. */
+function findExactItems(words: Word[], { names }: Lexicon): Map<number, Candidate> {
+  const items = new Map<number, Candidate>();
+  let from = 0;
+  let key = '';
+  let keyWithAsides: string | null = null;
+  words.forEach((word, at) => {
+    if (word.aside || keyWithAsides !== null) {
+      keyWithAsides = [word, ...(word.aside ?? [])].reduce(
+        (longer, part) => extendKey(longer, part.key),
+        keyWithAsides ?? key,
+      );
+    }
+    key = extendKey(key, word.key);
+    if (!startsItem(words, at + 1) && at - from < MOST_NAME_WORDS) return;
+    const ingredient =
+      (keyWithAsides === null ? undefined : names.get(keyWithAsides)) ?? names.get(key);
+    if (ingredient && startsItem(words, from))
+      items.set(from, { to: at + 1, ingredient, edits: 0, doubt: 0 });
+    from = at + 1;
+    key = '';
+    keyWithAsides = null;
+  });
+  return items;
+}
+
+interface Step {
+  from: number;
+  /** Null for an unknown word or a marker. */
+  name: Candidate | null;
+  cost: number;
+}
+
+function stepOver(words: Word[], from: number, name: Candidate, costBefore: number): Step {
+  let cost =
+    costBefore +
+    COST.name +
+    name.doubt +
+    COST.edit * name.edits +
+    cutCost(words[from]) +
+    cutCost(words[name.to]);
+  let hasStrayComma = false;
+  for (let at = from + 1, word; at < name.to && (word = words[at]); at++) {
+    if (word.gap < Gap.Dash || isInNumber(words[at - 1], word)) continue;
+    cost += COST.separatorInName;
+    hasStrayComma ||= word.gap === Gap.Comma;
+  }
+  return { from, cost, name: hasStrayComma ? { ...name, edits: name.edits + SLIP } : name };
+}
+
 /** Chooses the cheapest way to cover the words with names; what is left over is unknown. */
 export function segment(words: Word[], lexicon: Lexicon): Segment[] {
+  const exactItems = findExactItems(words, lexicon);
   const candidatesAt = createCandidateFinder(words, lexicon);
-  const costs = new Array<number>(words.length + 1).fill(Infinity);
-  const steps = new Array<{ from: number; name: Candidate | null } | undefined>(words.length + 1);
-  costs[0] = 0;
-
-  const reach = (to: number, cost: number, from: number, name: Candidate | null) => {
-    if (cost >= (costs[to] ?? 0)) return;
-    costs[to] = cost;
-    steps[to] = { from, name };
-  };
-  const startsItem = (at: number) => {
-    const word = words[at];
-    return !word || word.gap >= Gap.Dash || word.marker !== null || Boolean(words[at - 1]?.marker);
+  const steps = new Array<Step | undefined>(words.length + 1).fill(undefined);
+  const reach = (to: number, step: Step) => {
+    if (step.cost < (steps[to]?.cost ?? Infinity)) steps[to] = step;
   };
 
   words.forEach((word, from) => {
-    const cost = costs[from] ?? Infinity;
-    if (cost === Infinity) return;
-    if (word.marker) return reach(from + 1, cost, from, null);
+    const cost = from === 0 ? 0 : steps[from]?.cost;
+    if (cost === undefined) return;
+    if (word.marker) return reach(from + 1, { from, name: null, cost });
 
-    // Most items are a name exactly as printed, and need no guesses.
-    let itemEnd = from + 1;
-    while (itemEnd < from + 16 && !startsItem(itemEnd)) itemEnd++;
-    let candidates = startsItem(from) && startsItem(itemEnd) ? candidatesAt(from, false) : [];
-    if (candidates.some(({ to }) => to === itemEnd)) {
-      candidates = candidates.filter(({ to }) => to >= itemEnd);
-    } else {
-      candidates = candidatesAt(from, true);
-      reach(from + 1, cost + COST.unknownWord, from, null);
-    }
-
-    for (const candidate of candidates) {
-      let total = cost + COST.name + cutCost(word) + candidate.doubt + COST.edit * candidate.edits;
-      let strayCommas = 0;
-      for (let at = from + 1, inner; at < candidate.to && (inner = words[at]); at++) {
-        if (inner.gap < Gap.Dash || isInNumber(words[at - 1], inner)) continue;
-        total += COST.separatorInName;
-        if (inner.gap === Gap.Comma) strayCommas++;
-      }
-      const next = words[candidate.to];
-      if (next && !next.marker) total += cutCost(next);
-      reach(
-        candidate.to,
-        total,
-        from,
-        strayCommas > 0 ? { ...candidate, edits: candidate.edits + 0.5 } : candidate,
-      );
-    }
+    const exact = exactItems.get(from);
+    let names: Candidate[];
+    if (!exact) {
+      names = candidatesAt(from, true);
+      reach(from + 1, { from, name: null, cost: cost + COST.unknownWord });
+    } else if (exactItems.has(exact.to)) names = [exact];
+    else names = [exact, ...candidatesAt(from, false).filter(({ to }) => to > exact.to)];
+    for (const name of names) reach(name.to, stepOver(words, from, name, cost));
   });
 
   const segments: Segment[] = [];
+  const continuesUnknown = (at: number) =>
+    !startsItem(words, at) && (words[at]?.gap ?? Gap.Comma) < Gap.Wrap && steps[at]?.name === null;
   for (let to = words.length, step; (step = steps[to]);) {
     let { from } = step;
-    const continuesUnknown = () =>
-      !startsItem(from) && (words[from]?.gap ?? Gap.Comma) < Gap.Wrap && steps[from]?.name === null;
-    if (!step.name) while (continuesUnknown()) from--;
+    if (!step.name) while (continuesUnknown(from)) from--;
     segments.push(
       segmentOf(words.slice(from, to), step.name?.ingredient ?? null, step.name?.edits),
     );

@@ -9,6 +9,8 @@ import {
   isProse,
   lastKey,
   needsMore,
+  looksComplete,
+  opensName,
 } from './appearance';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
@@ -28,6 +30,17 @@ const isMissingCommas = ({ lostCommas }: Context, name: Segment) =>
 
 /** No name is so long, and joining without end would take quadratic time. */
 const isOverlong = ({ words }: Segment) => words.length > 60;
+
+const isUnfinishedPlant = (name: Segment) =>
+  name.ingredient !== null && isUnlistedPlant(name.ingredient) && !PLANT_FORMS.has(lastKey(name));
+
+function startsOtherNames({ words }: Segment, { vocabulary }: Lexicon): boolean {
+  return words.length === 1 && (vocabulary.get(words[0]?.key ?? '')?.first ?? 0) > 2;
+}
+
+/** Whether the table has the word after a stem such as PEG-8, with any usual number. */
+const followsNumberedStem = (key: string, { startsName }: Lexicon) =>
+  ['peg8', 'peg10', 'peg20', 'peg40', 'ppg2'].some((stem) => startsName(stem + key));
 
 const isBatchCode = (segment: Segment) =>
   isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
@@ -56,13 +69,19 @@ function endsBefore(
     return false;
   if (isProse(unknown, lexicon) || (unknown.gap === Gap.Wrap && !isNameLike(unknown, lexicon)))
     return true;
-  if (hasFlag(name) && COMPOUND_ENDING.test(last)) return false;
-  const arePlants =
-    PLANT_FORMS.has(lastKey(name)) && PLANT_FORMS.has(last) && unknown.words.length > 2;
+  if (isUnfinishedPlant(name) || (hasFlag(name) && COMPOUND_ENDING.test(last))) return false;
+  if (name.ingredient === lexicon.water) return true;
+  const isEnded = PLANT_FORMS.has(lastKey(name)) && name.words.length > 1;
+  if (!isMissingCommas(context, name))
+    return isEnded && PLANT_FORMS.has(last) && unknown.words.length > 2 && !hasFlag(name);
+  if (unknown.words.length === 1 && !looksComplete(unknown, lexicon))
+    return !lexicon.vocabulary.has(first) && first.length > 3;
   return (
-    isMissingCommas(context, name) ||
-    name.ingredient === lexicon.water ||
-    (arePlants && !hasFlag(name))
+    isEnded ||
+    isNumber ||
+    opensName(first, lexicon) ||
+    !lexicon.vocabulary.has(first) ||
+    !startsOtherNames(name, lexicon)
   );
 }
 
@@ -81,13 +100,20 @@ function startsAfter(unknown: Segment, name: Segment, context: Context): boolean
     return mayStartList && !PROSE_WORDS.has(last);
   }
   if (isModifier(last, lexicon) || isOpenEnded(unknown)) return false;
-  const isEnded = endsName(last, lexicon);
-  if (name.words.length === 1 && continuesName(first, lexicon))
-    return isEnded && isMissingCommas(context, name);
-  if (!hasFlag(name)) return isMissingCommas(context, name) || (isEnded && PLANT_FORMS.has(last));
+  if (!isMissingCommas(context, name)) {
+    return (
+      !hasFlag(name) &&
+      PLANT_FORMS.has(last) &&
+      unknown.words.length > 1 &&
+      !continuesName(first, lexicon)
+    );
+  }
+  if (looksComplete(unknown, lexicon))
+    return !continuesName(first, lexicon) || endsName(last, lexicon);
+  if (hasFlag(name) && unknown.words.length === 1) return false;
   return (
-    isMissingCommas(context, name) &&
-    (isEnded || unknown.words.length > 1 || !needsMore(last, lexicon))
+    opensName(first, lexicon) &&
+    (first.length > 6 || unknown.words.length > 1 || name.words.length > 2)
   );
 }
 
@@ -115,10 +141,14 @@ function areApart(
 
   if (left.ingredient && right.ingredient) {
     if (left.ingredient.id === right.ingredient.id) return false;
-    if (isUnlistedPlant(left.ingredient) && !PLANT_FORMS.has(lastKey(left)))
-      return context.lostCommas > 1;
+    if (isUnfinishedPlant(left)) return context.lostCommas > 1;
 
-    return !isOpenEnded(left) || (isMissingCommas(context, right) && !hasFlag(right));
+    return (
+      !isOpenEnded(left) ||
+      (isMissingCommas(context, right) &&
+        !hasFlag(right) &&
+        !followsNumberedStem(firstKey(right), lexicon))
+    );
   }
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);
@@ -128,8 +158,9 @@ function areApart(
   return (
     context.lostCommas > 0 &&
     startsAnew &&
-    left.words.length > 1 &&
-    endsName(lastKey(left), lexicon)
+    looksComplete(left, lexicon) &&
+    (looksComplete(right, lexicon) || opensName(firstKey(right), lexicon)) &&
+    (left.words.length > 1 || !lexicon.vocabulary.has(lastKey(left)))
   );
 }
 
@@ -138,7 +169,7 @@ function divide(unknown: Segment, lexicon: Lexicon): Segment[] {
   const parts: Segment[] = [];
   let from = 0;
   unknown.words.forEach(({ key }, index) => {
-    if (index < unknown.words.length - 1 && !endsName(key, lexicon)) return;
+    if (index < unknown.words.length - 1 && !endsName(key, lexicon) && !/^\d+$/.test(key)) return;
     parts.push(segmentOf(unknown.words.slice(from, index + 1), null));
     from = index + 1;
   });

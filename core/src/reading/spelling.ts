@@ -1,5 +1,6 @@
+import { isDigit } from './clean';
 import type { Lexicon } from './lexicon';
-import { countEdits, type Neighbour } from './nearby';
+import type { Neighbour } from './nearby';
 import { Gap, type Word } from './tokenise';
 import { PROSE_WORDS, QUALIFIERS } from './wordLists';
 
@@ -13,6 +14,9 @@ const SYSTEMATIC = new RegExp(`^(?:(?:${PREFIX}){0,3}(?:${STEM})(?:${ENDING}){1,
 const MEANINGFUL_ENDING = /(?:ate|ite|ide|ine|one|ene|ane|ol|al|oyl|yl|ic|ose|ase|eth|ium)s?$/;
 const STEM_LETTERS = 4;
 const MEANINGFUL_START = /^(?:di|tri|bi|iso|de|un|n|m|a)$/;
+
+/** The weight, in edits, of a repair that changes no letter's shape. */
+export const SLIP = 0.5;
 
 /** Shapes that text recognition confuses, each reduced to one of them. */
 const shapeOf = (word: string) =>
@@ -69,7 +73,7 @@ export function guessWord(word: string, { vocabulary, wordsNear }: Lexicon): Nei
   const limit = word.length < 8 ? 1 : 2;
   const guesses: Neighbour[] = [];
   for (const { key, edits } of wordsNear(word, word.includes('rn') ? 2 : limit)) {
-    if (looksAlike(word, key)) guesses.unshift({ key, edits: 0.5 });
+    if (looksAlike(word, key)) guesses.unshift({ key, edits: SLIP });
     else if (edits <= limit && !/\d/.test(key) && !differsInMeaning(word, key, edits))
       guesses.push({ key, edits });
   }
@@ -86,7 +90,7 @@ function splitIntoKnownWords(key: string, { vocabulary }: Lexicon): string[] | n
     if (!before) continue;
     for (let end = Math.min(key.length, start + LONGEST_WORD); end > start; end--) {
       const part = key.slice(start, end);
-      if (/^\d\d$/.test(key.slice(end - 1, end + 1))) continue;
+      if (isDigit(key.charCodeAt(end - 1)) && isDigit(key.charCodeAt(end))) continue;
       const isWord =
         end - start > 2 ? vocabulary.has(part) || /^\d+$/.test(part) : /^(?:\d+|ci)$/.test(part);
       if (isWord && before.length + 1 < (splits[end]?.length ?? Infinity))
@@ -107,9 +111,10 @@ export function unglue(words: Word[], lexicon: Lexicon): Word[] {
       key.length >= SHORTEST_GLUED &&
       key.length <= LONGEST_GLUED &&
       !lexicon.vocabulary.has(key) &&
+      !PROSE_WORDS.has(key) &&
       !lexicon.names.has(key);
     const parts = isSuspect ? splitIntoKnownWords(key, lexicon) : null;
-    if (!parts || guessWord(key, lexicon).some((guess) => countEdits(key, guess.key, 1) <= 1)) {
+    if (!parts || guessWord(key, lexicon).some((guess) => guess.edits <= 1)) {
       result.push(word);
       continue;
     }

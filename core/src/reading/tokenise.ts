@@ -36,7 +36,7 @@ const AMOUNT = /\(?\d{1,6}(?:[.,]\d{1,4})? ?(?:%|(?:ppm|ppb|mg|iu)\b)(?: ?[wvp]\
 const ITEM_NUMBER = /(?<=^ *)\d{1,2}[.)] /my;
 const FIRST_ITEM_NUMBERS = /^ *1[.)] .*\n[\s\0]*2[.)] /m;
 const JOINERS = new Set(['and', 'et', 'und']);
-const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit']);
+const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit', 'sp', 'g', 'incl']);
 const MAY_VARY = /[^ -~\n]|sulph|inium|our|sed|erine/;
 
 const isLetter = (code: number) => (code >= 97 && code <= 122) || code > 191 || isDigit(code);
@@ -49,6 +49,7 @@ function matchEnd(pattern: RegExp, text: string, at: number): number {
 function classifyGap(between: string, previous: Word, key: string): Gap {
   if (between === ' ') return Gap.Space;
   if (between === '-' || between === '') return Gap.Glued;
+  if (between === '.' && /^[a-z]$/.test(previous.key)) return Gap.Glued;
   if (between === ', ' || between === ',') return Gap.Comma;
   const gap = between.replace(/[^\n,;|:.!?/\\&+* -]/g, '');
   if (gap.includes(':'))

@@ -4,18 +4,18 @@ const setOf = (words: string) => new Set(words.trim().split(/\s+/));
 export const QUALIFIERS = setOf(`
   organic organically certified pure natural virgin extra raw unrefined refined cold pressed
   expeller wildcrafted wild fair trade fairtrade usp nf bp nano non gmo purified deionized
-  distilled demineralized filtered bio essential micronized vegan`);
+  distilled demineralized filtered bio essential micronized`);
 
 export const PLANT_PARTS = setOf(`
   leaf leaves flower flowers fruit seed seeds root stem callus bark wood peel branch herb rhizome
   bud sprout twig shell bulb kernel bran germ tuber needle nut pulp husk shoot pericarp stalk
   seedcake seedcoat mycelium meristem cell culture fruiting body berry bean petal blossom cone
   vine thallus whole plant aerial parts pod rind pit grain straw gall heartwood pollen tree
-  sclerotium ferment`);
+  sclerotium ferment lees calyx thorn spike stigma silk leafstalk fruits roots`);
 
 export const PLANT_FORMS = setOf(`
   extract oil powder water juice butter wax cera gum resin flour starch meal sap distillate
-  absolute unsaponifiables filtrate protein sterols oleoresin balsam infusion lysate fiber`);
+  absolute unsaponifiables filtrate protein sterols oleoresin balsam infusion lysate fiber ash pectin nectar hydrosol tincture`);
 
 /** Forms that may follow another, as in "Leaf Juice Powder". */
 export const FURTHER_FORMS = setOf('extract powder unsaponifiables filtrate oil');

@@ -51,6 +51,7 @@ describe('finding the list', () => {
     `${LIST}. Lanolin, cocoa butter and coconut oil free.`,
     `${LIST}. Sans lanoline, huile de coco.`,
     `${LIST}. 0% lanolin, coconut oil.`,
+    `${LIST}.\n\nWe never use irritants, including: lanolin, D.E.A, e.g. urea, coconut oil, talc and alumina`,
   ])('what is absent is never listed: %j', (text) => expect(reading(text)).toBe(READ));
 
   test('unknown items keep their places, at either end too', () => {

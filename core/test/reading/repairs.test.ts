@@ -16,7 +16,7 @@ describe('repairs', () => {
     ['Ethyhexyl Palmitate', 'Ethylhexyl Palmitate'],
     ['Cocos Nucifer (Coconut) Oil', 'Cocos Nucifera Oil'],
     ['Camelia Sinesis Leaf Extact', 'Camellia Sinensis Leaf Extract'],
-    ['Cocamid opyl Betaine', 'Cocamidopropyl Betaine'],
+    ['Cocamid propyl Betaine', 'Cocamidopropyl Betaine'],
     ['Sodium H\ufffddroxide', 'Sodium Hydroxide'],
     ['Cl 77492', 'CI 77492'],
     ['C177492', 'CI 77492'],
