@@ -1,11 +1,10 @@
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
-import { isSystematic } from './spelling';
-import { LEAD_INS, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, QUALIFIERS } from './wordLists';
+import { LEAD_INS, PROSE_WORDS, QUALIFIERS } from './wordLists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
-const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
-const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
+export const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
+export const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
 const RARELY = 0.08;
 
 export const firstKey = ({ words }: Segment) => words[0]?.key ?? '';
@@ -38,23 +37,10 @@ export function isProse(segment: Segment, lexicon: Lexicon): boolean {
 export const hasLeadIn = ({ words, ingredient }: Segment) =>
   !ingredient && words.some(({ key }) => LEAD_INS.has(key));
 
-/** A word that names rarely end with, such as "sodium", "hydrogenated" or a genus. */
-export function needsMore(key: string, { vocabulary }: Lexicon): boolean {
+/** A word that changes what follows it and rarely ends a name, such as "sodium" or "hydrogenated". */
+export function isModifier(key: string, { vocabulary }: Lexicon): boolean {
   const use = vocabulary.get(key);
-  if (!use) return MODIFIER_ENDING.test(key);
-  return use.last <= use.total * RARELY;
-}
-
-/** Such a word that changes what follows it, which a plant's name does not. */
-export const isModifier = (key: string, lexicon: Lexicon) =>
-  MODIFIER_ENDING.test(key) && needsMore(key, lexicon);
-
-/** A word that names end with but rarely start with, such as "acid" or "esters". */
-export function continuesName(key: string, { vocabulary }: Lexicon): boolean {
-  if (PLANT_FORMS.has(key) || PLANT_PARTS.has(key)) return true;
-  const use = vocabulary.get(key);
-  if (!use) return isSystematic(key) && /(?:ate|ide)$/.test(key);
-  return use.total > 2 && use.first <= use.total * RARELY && use.last > use.total / 4;
+  return MODIFIER_ENDING.test(key) && (!use || use.last <= use.total * RARELY);
 }
 
 /** A word that names mostly end with, such as "extract". */
@@ -67,17 +53,4 @@ export function endsName(key: string, { vocabulary }: Lexicon): boolean {
 export function isOpenEnded({ words }: Segment): boolean {
   const [stem, number] = words.slice(-2);
   return /^(?:peg|ppg|polyglyceryl) \d+$/.test(`${stem?.key} ${number?.key}`);
-}
-
-/** A word that names mostly start with, such as a genus. */
-export function opensName(key: string, { vocabulary }: Lexicon): boolean {
-  const use = vocabulary.get(key);
-  return use !== undefined && use.first >= use.total * 0.6 && key.length > 3;
-}
-
-/** Unknown words that end as a name does. */
-export function looksComplete(unknown: Segment, lexicon: Lexicon): boolean {
-  const last = lastKey(unknown);
-  if (/^\d+$/.test(last) || PLANT_FORMS.has(last)) return unknown.words.length > 1;
-  return endsName(last, lexicon) || NOUN_ENDING.test(last);
 }

@@ -3,8 +3,9 @@ import type { Lexicon } from './lexicon';
 import { Gap, type Word } from './tokenise';
 
 const FIRST_WORD =
-  /^(?:c[il1]?|f|fd8?c?|d8?c?|ext|red|yellow|blue|green|orange|violet|black|brown|pigment|77\d+)(?:no)?\d*$/;
-const INDEX_NUMBER = /^(?:c ?([il1]) ?(?:no )?(\d{5})|(77\d{3}))(?: [1-4](?= $| [a-z]{3}))? /;
+  /^(?:c[il1]?|color|f|fd8?c?|d8?c?|ext|red|yellow|blue|green|orange|violet|black|brown|pigment|77\d+)(?:no)?\d*$/;
+const INDEX_NUMBER =
+  /^(?:color )?(?:c ?([il1]?) ?(?:no )?(\d{5})|(77\d{3}))(?: [1-4](?= $| [a-z]{3}))? /;
 const US_NAME =
   /^(ext )?(?:(?:f ?)?d ?8? ?c )?(ext )?(red|yellow|blue|green|orange|violet|black|brown) ?(?:no ?|n )?(\d{1,2}) (?:(?:(?:aluminum|alum|al|calcium|ca|barium|ba|zirconium|strontium|talc) )?(lakes?) )?/;
 const MOST_WORDS = 9;
@@ -23,7 +24,7 @@ export function readColour(
     if (
       word.gap >= Gap.Dash &&
       /\d $/.test(phrase) &&
-      !/^c1 $/.test(phrase) &&
+      !/\bc ?1 $/.test(phrase) &&
       !word.key.startsWith('lake')
     )
       break;

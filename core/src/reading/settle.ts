@@ -1,5 +1,4 @@
 import {
-  continuesName,
   endsName,
   firstKey,
   isCode,
@@ -8,44 +7,40 @@ import {
   isOpenEnded,
   isProse,
   lastKey,
-  needsMore,
-  looksComplete,
-  opensName,
 } from './appearance';
+import { EVIDENCE, evidenceOfBoundary } from './boundaries';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
 import { hasFlag, isInNumber, join, segmentOf, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
 import { Gap } from './tokenise';
-import { COMPOUND_ENDING, PLANT_FORMS, PROSE_WORDS, REMARK_WORDS } from './wordLists';
+import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './wordLists';
 
 interface Context {
   lexicon: Lexicon;
-  /** Places where two whole names meet with no separator. The more, the less a comma is missed. */
+  /** Places where two whole names meet with no separator. They make another one likelier. */
   lostCommas: number;
 }
 
-const isMissingCommas = ({ lostCommas }: Context, name: Segment) =>
-  lostCommas > (hasFlag(name) ? 1 : 0);
-
 /** No name is so long, and joining without end would take quadratic time. */
-const isOverlong = ({ words }: Segment) => words.length > 60;
-
-const isUnfinishedPlant = (name: Segment) =>
-  name.ingredient !== null && isUnlistedPlant(name.ingredient) && !PLANT_FORMS.has(lastKey(name));
-
-function startsOtherNames({ words }: Segment, { vocabulary }: Lexicon): boolean {
-  return words.length === 1 && (vocabulary.get(words[0]?.key ?? '')?.first ?? 0) > 2;
-}
-
-/** Whether the table has the word after a stem such as PEG-8, with any usual number. */
-const followsNumberedStem = (key: string, { startsName }: Lexicon) =>
-  ['peg8', 'peg10', 'peg20', 'peg40', 'ppg2'].some((stem) => startsName(stem + key));
+const MOST_JOINED_WORDS = 60;
 
 const isBatchCode = (segment: Segment) =>
   isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
 
-/** Whether unknown words after a name are something else, and not the rest of a longer name. */
+/** A flagged name is cut out only where commas are plainly lost, and nothing says that it is a part. */
+function isLostComma(left: Segment, right: Segment, { lexicon, lostCommas }: Context): boolean {
+  const evidence = evidenceOfBoundary(left, right, lexicon);
+  if (lostCommas === 0 && COMPOUND_ENDING.test(lastKey(right))) return false;
+  if (!hasFlag(left) && !hasFlag(right))
+    return evidence > (lostCommas > 0 ? EVIDENCE.loose : EVIDENCE.strict);
+  const isPart = hasFlag(left)
+    ? COMPOUND_ENDING.test(lastKey(right))
+    : isModifier(lastKey(left), lexicon) || isOpenEnded(left);
+  return lostCommas > 1 && !isPart && evidence > EVIDENCE.loose + EVIDENCE.flag;
+}
+
+/** Whether the unknown words after a name are something else than the rest of a longer name. */
 function endsBefore(
   name: Segment,
   unknown: Segment,
@@ -54,67 +49,46 @@ function endsBefore(
 ): boolean {
   const { lexicon } = context;
   const first = firstKey(unknown);
-  const last = lastKey(unknown);
-  if (unknown.gap === Gap.Glued || REMARK_WORDS.has(first)) return false;
-  if (
-    PROSE_WORDS.has(first) ||
-    isBatchCode(unknown) ||
-    next?.gap === Gap.Colon ||
-    next?.marker === 'ingredients'
-  )
-    return true;
-  const isNumber = /^\d+$/.test(first);
-  if (isNumber ? unknown.words.length === 1 : continuesName(first, lexicon)) return false;
-  if (isOpenEnded(name) || (name.words.length === 1 && needsMore(firstKey(name), lexicon)))
-    return false;
-  if (isProse(unknown, lexicon) || (unknown.gap === Gap.Wrap && !isNameLike(unknown, lexicon)))
-    return true;
-  if (isUnfinishedPlant(name) || (hasFlag(name) && COMPOUND_ENDING.test(last))) return false;
-  if (name.ingredient === lexicon.water) return true;
-  const isEnded = PLANT_FORMS.has(lastKey(name)) && name.words.length > 1;
-  if (!isMissingCommas(context, name))
-    return isEnded && PLANT_FORMS.has(last) && unknown.words.length > 2 && !hasFlag(name);
-  if (unknown.words.length === 1 && !looksComplete(unknown, lexicon))
-    return !lexicon.vocabulary.has(first) && first.length > 3;
-  return (
-    isEnded ||
-    isNumber ||
-    opensName(first, lexicon) ||
-    !lexicon.vocabulary.has(first) ||
-    !startsOtherNames(name, lexicon)
-  );
+  if (REMARK_WORDS.has(first)) return false;
+  const isTitle = next?.gap === Gap.Colon || next?.marker === 'ingredients';
+  if (PROSE_WORDS.has(first) || isBatchCode(unknown) || isTitle) return true;
+  const isPackText =
+    isProse(unknown, lexicon) || (unknown.gap === Gap.Wrap && !isNameLike(unknown, lexicon));
+  if (name.ingredient === lexicon.water && !isCode(unknown)) return true;
+  const mayContinue =
+    isOpenEnded(name) || PLANT_PARTS.has(first) || endsName(first, lexicon) || /^\d+$/.test(first);
+  return (isPackText && !mayContinue) || isLostComma(name, unknown, context);
 }
 
-/** Whether unknown words before a name are something else, and not the start of a longer name. */
+/** Whether the unknown words before a name are something else than the start of a longer name. */
 function startsAfter(unknown: Segment, name: Segment, context: Context): boolean {
   const { lexicon } = context;
-  const first = firstKey(name);
+  if (firstKey(name) === 'aqua' || isBatchCode(unknown)) return true;
+  if (!isProse(unknown, lexicon)) return isLostComma(unknown, name, context);
   const last = lastKey(unknown);
-  if (name.gap === Gap.Glued) return false;
-  if (first === 'aqua' || isBatchCode(unknown)) return true;
-  if (isProse(unknown, lexicon)) {
-    if (name.words.some(({ dosed }) => dosed) && /^(?:purposes?|sunscreens?)$/.test(last))
-      return true;
-    const mayStartList =
-      name.ingredient === lexicon.water || (name.gap === Gap.Wrap && !hasFlag(name));
-    return mayStartList && !PROSE_WORDS.has(last);
+  const isDrugFact =
+    name.words.some(({ dosed }) => dosed) && /^(?:purpose|sunscreen)s?$/.test(last);
+  const mayStartList =
+    name.ingredient === lexicon.water || (name.gap === Gap.Wrap && !hasFlag(name));
+  return isDrugFact || (mayStartList && !PROSE_WORDS.has(last));
+}
+
+/** A separator is trusted, unless it falls in "1,2-", after a modifier, or in a sentence. */
+function isSeparatorInName(left: Segment, right: Segment, lexicon: Lexicon): boolean {
+  if (left.ingredient) return false;
+  switch (right.gap) {
+    case Gap.Comma:
+      return (
+        isInNumber(left.words[left.words.length - 1], right.words[0]) &&
+        (!right.ingredient || left.words.length === 1)
+      );
+    case Gap.Line:
+      return hasFlag(right) && (isModifier(lastKey(left), lexicon) || isOpenEnded(left));
+    case Gap.And:
+      return !right.ingredient || isProse(left, lexicon);
+    default:
+      return false;
   }
-  if (isModifier(last, lexicon) || isOpenEnded(unknown)) return false;
-  if (!isMissingCommas(context, name)) {
-    return (
-      !hasFlag(name) &&
-      PLANT_FORMS.has(last) &&
-      unknown.words.length > 1 &&
-      !continuesName(first, lexicon)
-    );
-  }
-  if (looksComplete(unknown, lexicon))
-    return !continuesName(first, lexicon) || endsName(last, lexicon);
-  if (hasFlag(name) && unknown.words.length === 1) return false;
-  return (
-    opensName(first, lexicon) &&
-    (first.length > 6 || unknown.words.length > 1 || name.words.length > 2)
-  );
 }
 
 function areApart(
@@ -124,53 +98,32 @@ function areApart(
   context: Context,
 ): boolean {
   const { lexicon } = context;
-  const { gap } = right;
-  if (left.marker || right.marker) return true;
-  if (
-    gap === Gap.Comma &&
-    !left.ingredient &&
-    isInNumber(left.words[left.words.length - 1], right.words[0])
-  ) {
-    return right.ingredient !== null && left.words.length > 1;
-  }
-  if (gap === Gap.Line && !left.ingredient && hasFlag(right))
-    return !isModifier(lastKey(left), lexicon) && !isOpenEnded(left);
-  if (gap === Gap.And)
-    return Boolean(left.ingredient ?? right.ingredient) && !isProse(left, lexicon);
-  if (gap >= Gap.Slash) return true;
+  if (left.marker || right.marker || left.words.length > MOST_JOINED_WORDS) return true;
+  if (right.gap >= Gap.Slash) return !isSeparatorInName(left, right, lexicon);
 
   if (left.ingredient && right.ingredient) {
     if (left.ingredient.id === right.ingredient.id) return false;
-    if (isUnfinishedPlant(left)) return context.lostCommas > 1;
-
+    if (isOpenEnded(left)) return isLostComma(left, right, context);
     return (
-      !isOpenEnded(left) ||
-      (isMissingCommas(context, right) &&
-        !hasFlag(right) &&
-        !followsNumberedStem(firstKey(right), lexicon))
+      context.lostCommas > 1 || !isUnlistedPlant(left.ingredient) || PLANT_FORMS.has(lastKey(left))
     );
   }
+  if (right.gap === Gap.Glued) return false;
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);
-  if (isProse(left, lexicon) || isProse(right, lexicon))
-    return gap === Gap.Wrap && isProse(left, lexicon) !== isProse(right, lexicon);
-  const startsAnew = gap !== Gap.Glued && !continuesName(firstKey(right), lexicon);
-  return (
-    context.lostCommas > 0 &&
-    startsAnew &&
-    looksComplete(left, lexicon) &&
-    (looksComplete(right, lexicon) || opensName(firstKey(right), lexicon)) &&
-    (left.words.length > 1 || !lexicon.vocabulary.has(lastKey(left)))
-  );
+  const proseCount = Number(isProse(left, lexicon)) + Number(isProse(right, lexicon));
+  if (proseCount > 0) return proseCount === 1 && right.gap === Gap.Wrap;
+  return context.lostCommas > 0 && isLostComma(left, right, context);
 }
 
-/** Unknown words may hold several names: divides them after each word that tends to end one. */
-function divide(unknown: Segment, lexicon: Lexicon): Segment[] {
+/** Unknown words may hold several names: divides them after each word that may end one. */
+function divide(segment: Segment, lexicon: Lexicon): Segment[] {
+  if (segment.ingredient || segment.marker || isProse(segment, lexicon)) return [segment];
   const parts: Segment[] = [];
   let from = 0;
-  unknown.words.forEach(({ key }, index) => {
-    if (index < unknown.words.length - 1 && !endsName(key, lexicon) && !/^\d+$/.test(key)) return;
-    parts.push(segmentOf(unknown.words.slice(from, index + 1), null));
+  segment.words.forEach(({ key }, index) => {
+    if (index < segment.words.length - 1 && !endsName(key, lexicon) && !/^\d+$/.test(key)) return;
+    parts.push(segmentOf(segment.words.slice(from, index + 1), null));
     from = index + 1;
   });
   return parts;
@@ -178,18 +131,31 @@ function divide(unknown: Segment, lexicon: Lexicon): Segment[] {
 
 function countLostCommas(segments: Segment[]): number {
   const lost = segments.filter(({ gap, ingredient }, index) => {
+    if (!ingredient || (gap !== Gap.Space && gap !== Gap.Wrap)) return false;
     const left = segments[index - 1];
-    const isBare = gap === Gap.Space || gap === Gap.Wrap;
-    return (
-      isBare &&
-      ingredient &&
-      left?.ingredient &&
-      left.ingredient.id !== ingredient.id &&
-      !isOpenEnded(left)
-    );
+    return left?.ingredient && left.ingredient.id !== ingredient.id && !isOpenEnded(left);
   });
   // A lone long name can be made of shorter ones, and shows nothing about commas.
   return segments.length > 6 ? lost.length : 0;
+}
+
+function joinWhere(
+  segments: Segment[],
+  belongTogether: (left: Segment, right: Segment, next: Segment | undefined) => boolean,
+): Segment[] {
+  const joined: Segment[] = [];
+  segments.forEach((segment, index) => {
+    let right = segment;
+    for (
+      let left;
+      (left = joined[joined.length - 1]) && belongTogether(left, right, segments[index + 1]);
+    ) {
+      joined.pop();
+      right = join([left, right], left.ingredient?.id === right.ingredient?.id ? left : null);
+    }
+    joined.push(right);
+  });
+  return joined;
 }
 
 /**
@@ -198,27 +164,13 @@ function countLostCommas(segments: Segment[]): number {
  */
 export function settle(found: Segment[], lexicon: Lexicon): Segment[] {
   const context = { lexicon, lostCommas: countLostCommas(found) };
-  const segments =
-    context.lostCommas > 0
-      ? found.flatMap((segment) =>
-          segment.ingredient || segment.marker || isProse(segment, lexicon)
-            ? segment
-            : divide(segment, lexicon),
-        )
-      : found;
-  const settled: Segment[] = [];
-  segments.forEach((segment, index) => {
-    let right = segment;
-    for (
-      let left;
-      (left = settled[settled.length - 1]) &&
-      !isOverlong(left) &&
-      !areApart(left, right, segments[index + 1], context);
-    ) {
-      settled.pop();
-      right = join([left, right], left.ingredient?.id === right.ingredient?.id ? left : null);
-    }
-    settled.push(right);
-  });
+  const divided =
+    context.lostCommas > 0 ? found.flatMap((segment) => divide(segment, lexicon)) : found;
+  // Unknown words take what follows them first, so that the name before them meets the whole.
+  const grown = joinWhere(
+    divided,
+    (left, right, next) => !left.ingredient && !areApart(left, right, next, context),
+  );
+  const settled = joinWhere(grown, (left, right, next) => !areApart(left, right, next, context));
   return mergeSynonyms(settled, lexicon);
 }

@@ -59,6 +59,7 @@ export const editsAllowed = (length: number) =>
   length < 6 ? 0 : Math.min(4, 1 + Math.floor((length - 3) / 8));
 
 const MOST_GUESSES = 4;
+const COMMON_WORD_USES = 8;
 /** Letters, among which a lone digit may stand for the letter that it looks like. */
 const SPELLABLE = /^(?:[015]?[a-z]){2,40}$/;
 
@@ -71,10 +72,17 @@ export function guessWord(word: string, { vocabulary, wordsNear }: Lexicon): Nei
     return vocabulary.has(key) ? [{ key, edits: 1 }] : [];
   }
   const limit = word.length < 8 ? 1 : 2;
+  // A short word is close to too many others, unless one of them is as common as "acid".
+  const isCommon = (key: string) => (vocabulary.get(key)?.total ?? 0) >= COMMON_WORD_USES;
   const guesses: Neighbour[] = [];
-  for (const { key, edits } of wordsNear(word, word.includes('rn') ? 2 : limit)) {
+  for (const { key, edits } of wordsNear(word, word.length > 4 && /rn|m/.test(word) ? 2 : limit)) {
     if (looksAlike(word, key)) guesses.unshift({ key, edits: SLIP });
-    else if (edits <= limit && !/\d/.test(key) && !differsInMeaning(word, key, edits))
+    else if (
+      edits <= limit &&
+      (word.length > 4 || isCommon(key)) &&
+      !/\d/.test(key) &&
+      !differsInMeaning(word, key, edits)
+    )
       guesses.push({ key, edits });
   }
   return guesses.slice(0, MOST_GUESSES);

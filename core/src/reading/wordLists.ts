@@ -38,7 +38,7 @@ export const PROSE_WORDS = new Set([
   ...LEAD_INS,
   ...setOf(`
     the this that these those is are was be been has have it its for to in on at by as or if not
-    your you our we all can will when while which into onto than then only also more most use used
+    your you our we all can will when while which into onto than then only also other more most use used
     using uses apply avoid keep store rinse massage helps help provides protects leaves made
     manufactured distributed tested formulated contact eyes face hands hair reach children external
     daily product products ingredient ingredients directions direction warning warnings caution
