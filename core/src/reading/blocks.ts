@@ -1,4 +1,4 @@
-import { hasLeadIn, isCode } from './appearance';
+import { hasLeadIn, isCode, isProse } from './appearance';
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import type { Segment } from './segment';
@@ -20,9 +20,18 @@ export const LIST_SIZE = 5;
 /** Marketing does not name so many in a row. */
 export const LONG_LIST_SIZE = 8;
 
-function sentenceFrom(segments: Segment[], from: number, most: number): Segment[] {
+const LOOK_AHEAD = 12;
+const LOOK_BACK = 200;
+
+export const holdsWater = (segments: Segment[], { water }: Lexicon) =>
+  segments.some(({ ingredient }) => ingredient === water);
+
+function sentenceFrom(segments: Segment[], from: number): Segment[] {
   let to = from + 1;
-  for (let next; to < from + most && (next = segments[to]) && next.gap < Gap.Line && !next.marker;)
+  for (
+    let next;
+    to < from + LOOK_AHEAD && (next = segments[to]) && next.gap < Gap.Line && !next.marker;
+  )
     to++;
   return segments.slice(from, to);
 }
@@ -31,10 +40,11 @@ function sentenceFrom(segments: Segment[], from: number, most: number): Segment[
 function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): number {
   const opening = segments[marker + 1];
   if (!opening || opening.marker || opening.gap === Gap.Stop) return marker + 1;
-  const claim = sentenceFrom(segments, marker + 1, 12);
+  const claim = sentenceFrom(segments, marker + 1);
   const isRemarkInList =
-    segments[marker]?.gap === Gap.Comma &&
-    segments[marker - 1]?.ingredient &&
+    (segments[marker]?.gap ?? Gap.Line) < Gap.Line &&
+    countKnown(segments.slice(Math.max(0, marker - 3), marker)) > 0 &&
+    claim.every(({ gap }) => gap !== Gap.And) &&
     opening.gap < Gap.Line &&
     countKnown(claim) > LONG_LIST_SIZE;
   if (isRemarkInList) return marker + 2;
@@ -52,8 +62,7 @@ function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): num
     const startsLine = next.gap === Gap.Wrap || next.gap >= Gap.Line;
     if (
       startsLine &&
-      countKnown(sentenceFrom(segments, at, 12)) >=
-        (next.gap === Gap.Wrap ? LONG_LIST_SIZE : LIST_SIZE)
+      countKnown(sentenceFrom(segments, at)) >= (next.gap === Gap.Wrap ? LONG_LIST_SIZE : LIST_SIZE)
     )
       break;
   }
@@ -69,6 +78,7 @@ function takeTitle({ kind, segments }: Block, following: Segment[]): Segment[] {
   const isHeaded = from === 0 && kind !== 'plain';
   const isClaim =
     !following[0]?.marker &&
+    !following[0]?.ingredient &&
     countKnown(following) < 3 &&
     sentence[0]?.gap !== Gap.Stop &&
     known < LONG_LIST_SIZE &&
@@ -84,6 +94,7 @@ function takeTitle({ kind, segments }: Block, following: Segment[]): Segment[] {
   return segments.splice(start);
 }
 
+/** Whether a list starts at a segment, though nothing heads it and other names came before. */
 function startsAnotherList(
   block: Block,
   segments: Segment[],
@@ -91,30 +102,28 @@ function startsAnotherList(
   lexicon: Lexicon,
 ): boolean {
   const segment = segments[at];
-  if (
-    !segment ||
-    block.segments.length === 0 ||
-    (segment.gap < Gap.Line && segment.gap !== Gap.Wrap)
-  )
-    return false;
+  const previous = block.segments[block.segments.length - 1];
+  if (!segment || !previous || (segment.gap < Gap.Line && segment.gap !== Gap.Wrap)) return false;
   const isWater = segment.ingredient === lexicon.water;
-  if (!isWater && segment.gap !== Gap.Paragraph) return false;
-  const sentence = sentenceFrom(segments, at, 12);
+  const isSetApart =
+    segment.gap === Gap.Paragraph || (segment.gap >= Gap.Line && isProse(previous, lexicon));
+  if (!isWater && !isSetApart) return false;
+  const sentence = sentenceFrom(segments, at);
   if (countKnown(sentence) < 3) return false;
-  const before = block.segments.slice(-200);
-  const hasWater = before.some(({ ingredient }) => ingredient === lexicon.water);
+
+  const before = block.segments.slice(-LOOK_BACK);
+  const hasWater = holdsWater(before, lexicon);
   if (isWater && (hasWater || block.kind === 'mayContain'))
     return countKnown(sentence) >= LIST_SIZE;
   if (segment.gap === Gap.Wrap) return false;
   if (block.kind === 'highlight' || before.some(hasLeadIn)) return !hasWater;
-  if (segment.gap !== Gap.Paragraph) return false;
+  if (!isSetApart) return false;
   const repeats = sentence.filter(
     ({ ingredient }) => ingredient && before.some((earlier) => earlier.ingredient === ingredient),
   );
-  return (
-    repeats.length > 2 ||
-    (block.kind === 'plain' && !hasWater && (isWater || countKnown(before) < LIST_SIZE))
-  );
+  const followsMarketing =
+    block.kind === 'plain' && !hasWater && (isWater || countKnown(before) < LIST_SIZE);
+  return repeats.length > 2 || followsMarketing;
 }
 
 /** Divides the text at its headings and titles, leaving out what "free from" claims name. */
@@ -139,12 +148,12 @@ export function findBlocks(segments: Segment[], lexicon: Lexicon): Block[] {
         marker,
         segment,
         isTitled && block.segments.length > 0
-          ? takeTitle(block, sentenceFrom(segments, at, 12))
+          ? takeTitle(block, sentenceFrom(segments, at))
           : inherited,
       );
     } else {
       if (gap === Gap.Colon && block.segments.length > 0) {
-        const title = takeTitle(block, sentenceFrom(segments, at, 12));
+        const title = takeTitle(block, sentenceFrom(segments, at));
         const isSubheading =
           title[0]?.gap === Gap.Comma &&
           block.kind !== 'mayContain' &&

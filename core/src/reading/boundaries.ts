@@ -23,9 +23,15 @@ function logOdds(count: number, total: number, prior: number): number {
   return Math.log((count + prior) / (total - count + 1 - prior));
 }
 
-function evidenceOfEnd(left: Segment, { vocabulary }: Lexicon): number {
+function evidenceOfEnd(
+  left: Segment,
+  right: Segment,
+  { vocabulary, followsStem }: Lexicon,
+): number {
+  if (isOpenEnded(left))
+    return right.ingredient && !followsStem(firstKey(right)) ? 0 : EVIDENCE.openEnded;
   const key = lastKey(left);
-  if (/^\d+$/.test(key)) return isOpenEnded(left) ? EVIDENCE.openEnded : EVIDENCE.number;
+  if (/^\d+$/.test(key)) return EVIDENCE.number;
   const prior = MODIFIER_ENDING.test(key) ? 0.1 : NOUN_ENDING.test(key) ? 0.85 : 0.45;
   const use = vocabulary.get(key);
   return logOdds(use?.last ?? 0, use?.total ?? 0, prior);
@@ -50,7 +56,7 @@ function evidenceOfWhole(segment: Segment, ifKnown: number): number {
 /** How much likelier it is that two stretches are two names than one, going by the table's names. */
 export function evidenceOfBoundary(left: Segment, right: Segment, lexicon: Lexicon): number {
   return (
-    evidenceOfEnd(left, lexicon) +
+    evidenceOfEnd(left, right, lexicon) +
     evidenceOfStart(right, lexicon) +
     evidenceOfWhole(left, EVIDENCE.knownLeft) +
     evidenceOfWhole(right, EVIDENCE.knownRight)

@@ -1,5 +1,5 @@
 import { extendKey, isDigit } from './clean';
-import { readColour } from './colours';
+import { isDyeFamily, readColour } from './colours';
 import type { Lexicon, Species } from './lexicon';
 import type { Neighbour } from './nearby';
 import { isPlantWord, isUnlistedPlant, readBareSpecies, readPlant } from './plants';
@@ -22,6 +22,15 @@ const DOUBT = { qualifier: 0.1, rebuilt: 0.2, unlisted: 2.5, bareSpecies: 6, bra
 export const MOST_NAME_WORDS = 40;
 const MOST_PLANT_WORDS = 8;
 
+function wordsOfPlant(words: Word[], from: number): Word[] {
+  const following = words.slice(from, from + MOST_PLANT_WORDS);
+  const end = following.findIndex(({ key, gap, marker }) => {
+    const followsStrayComma = gap <= Gap.Line && isPlantWord(key) && key !== 'water';
+    return marker !== null || (gap >= Gap.And && !followsStrayComma);
+  });
+  return end < 0 ? following : following.slice(0, end);
+}
+
 /** Lists the names that start at a word, by walking the table's keys one word at a time. */
 export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
   const guesses = new Map<string, Neighbour[]>();
@@ -35,62 +44,55 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
     return known;
   }
 
+  function isQualifier(at: number): boolean {
+    const key = words[at]?.key ?? '';
+    return QUALIFIERS.has(key) && !isDyeFamily(key, words[at + 1]?.key);
+  }
+
   function offer(to: number, ingredient: NamedIngredient, edits: number, doubt: number) {
     found.push({ to, ingredient, edits, doubt });
-    const next = words[to];
-    if (next && next.gap < Gap.Slash && QUALIFIERS.has(next.key) && to - from < MOST_NAME_WORDS) {
+    if (
+      isQualifier(to) &&
+      (words[to]?.gap ?? Gap.Slash) < Gap.Slash &&
+      to - from < MOST_NAME_WORDS
+    ) {
       offer(to + 1, ingredient, edits, doubt + 2 * DOUBT.qualifier);
     }
   }
 
-  function offerPlants(species: Species, key: string, at: number, edits: number, doubt: number) {
-    const unbracketed: Word[] = [];
-    for (
-      let word;
-      unbracketed.length < MOST_PLANT_WORDS && (word = words[at + unbracketed.length]);
-    ) {
-      const mayBeStray = word.gap <= Gap.Line && isPlantWord(word.key) && word.key !== 'water';
-      if (word.marker || (word.gap >= Gap.And && !mayBeStray)) break;
-      unbracketed.push(word);
+  const asPlantWord = (key: string) =>
+    isPlantWord(key) ? key : (guessesFor(key).find((guess) => isPlantWord(guess.key))?.key ?? key);
+
+  /** Names made of a species that ends at `at`, the words in its brackets, and those that follow. */
+  function offerPlants(
+    species: Species,
+    bracketed: Word[],
+    at: number,
+    edits: number,
+    doubt: number,
+  ) {
+    const printed = [...bracketed, ...wordsOfPlant(words, at)].map(({ key }) => key);
+    const spelt = printed.map(asPlantWord);
+    const readings = readPlant(species, spelt, bracketed.length, lexicon);
+    for (const { length, ingredient, isCompleted } of readings) {
+      const taken = length - bracketed.length;
+      const isUnlisted = isUnlistedPlant(ingredient);
+      // The "Bean" of "Coffea Arabica (Bean) Extract" helps to find a name, but not to coin one.
+      if (taken < 0 || (isUnlisted && bracketed.length > 0 && taken > 0)) continue;
+      const slips = spelt.filter((key, index) => index < length && key !== printed[index]).length;
+      const ownDoubt = isUnlisted ? DOUBT.unlisted : DOUBT.rebuilt * (bracketed.length > 0 ? 2 : 1);
+      offer(at + taken, ingredient, edits + slips + Number(isCompleted), doubt + ownDoubt);
     }
-    const aside = words[at - 1]?.aside ?? [];
-    for (const bracketed of aside.length > 0 ? [[], aside] : [aside]) {
-      const printed = [...bracketed, ...unbracketed].map((word) => word.key);
-      const following = printed.map((word) =>
-        isPlantWord(word)
-          ? word
-          : (guessesFor(word).find((guess) => isPlantWord(guess.key))?.key ?? word),
-      );
-      for (const { length, ingredient, isCompleted } of readPlant(
-        species,
-        following,
-        bracketed.length,
-        lexicon,
-      )) {
-        const isUnlisted = isUnlistedPlant(ingredient);
-        if (
-          length < bracketed.length ||
-          (isUnlisted && bracketed.length > 0 && length > bracketed.length)
-        )
-          continue;
-        const slips = following.filter(
-          (word, index) => index < length && word !== printed[index],
-        ).length;
-        const extraDoubt = isUnlisted
-          ? DOUBT.unlisted
-          : DOUBT.rebuilt * (bracketed.length > 0 ? 2 : 1);
-        offer(
-          at + length - bracketed.length,
-          ingredient,
-          edits + slips + Number(isCompleted),
-          doubt + extraDoubt,
-        );
-      }
-    }
-    const bare =
-      at - from > 1 && key.slice(0, 3) === species.key.slice(0, 3)
-        ? readBareSpecies(species)
-        : null;
+  }
+
+  function offerSpecies(key: string, at: number, edits: number, doubt: number) {
+    const species = lexicon.species.get(key);
+    if (!species) return;
+    const aside = words[at - 1]?.aside;
+    offerPlants(species, [], at, edits, doubt);
+    if (aside) offerPlants(species, aside, at, edits, doubt);
+    const isLatin = at - from > 1 && key.slice(0, 3) === species.key.slice(0, 3);
+    const bare = isLatin ? readBareSpecies(species) : null;
     if (bare) offer(at, bare, edits, doubt + DOUBT.bareSpecies);
   }
 
@@ -99,8 +101,7 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
     if (edits < 1 || edits <= editsAllowed(key.length)) {
       const ingredient = lexicon.names.get(key);
       if (ingredient) offer(at, ingredient, edits, doubt);
-      const species = mayGuess ? lexicon.species.get(key) : undefined;
-      if (species) offerPlants(species, key, at, edits, doubt);
+      if (mayGuess) offerSpecies(key, at, edits, doubt);
     }
     walk(key, at, edits, doubt);
   }
@@ -120,7 +121,7 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
       return;
     take(extendKey(key, word.key), word, at, edits, doubt);
     if (!mayGuess) return;
-    if (QUALIFIERS.has(word.key) && (at === from || word.gap < Gap.And))
+    if (isQualifier(at) && (at === from || word.gap < Gap.And))
       walk(key, at + 1, edits, doubt + DOUBT.qualifier);
     if (isDigit(word.key.charCodeAt(word.key.length - 1)) || (at > from && word.gap > Gap.Line))
       return;

@@ -10,6 +10,12 @@ const US_NAME =
   /^(ext )?(?:(?:f ?)?d ?8? ?c )?(ext )?(red|yellow|blue|green|orange|violet|black|brown) ?(?:no ?|n )?(\d{1,2}) (?:(?:(?:aluminum|alum|al|calcium|ca|barium|ba|zirconium|strontium|talc) )?(lakes?) )?/;
 const MOST_WORDS = 9;
 
+/** Each family of dyes has its own numbers: Natural Red 4 is not Red 4. */
+export const isDyeFamily = (family: string, colour: string | undefined) =>
+  /^(?:natural|acid|basic|solvent|pigment|disperse|direct|food|hc|vat) (?:red|yellow|blue|green|orange|violet|black|brown)/.test(
+    `${family} ${colour}`,
+  );
+
 export const isIndexNumber = (key: string) => /^(?:c[il1]?(?:\d{5})?|\d{5})$/.test(key);
 
 /** Reads any spelling of a Colour Index number or a US colour name that starts at a word. */

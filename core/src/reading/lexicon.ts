@@ -103,7 +103,12 @@ export function createLexicon({ ingredients }: IngredientTable) {
     return shelf[low]?.startsWith(start) ?? false;
   }
 
+  /** Whether some name has the word after a stem such as PEG-8. */
+  const followsStem = (word: string) =>
+    shelves.get('peg')?.some((key) => key.replace(/^peg\d+/, '').startsWith(word)) ?? false;
+
   return {
+    followsStem,
     names,
     vocabulary,
     species,

@@ -1,8 +1,15 @@
 import { isProse } from './appearance';
-import { countKnown, findBlocks, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
+import {
+  countKnown,
+  findBlocks,
+  holdsWater,
+  LIST_SIZE,
+  LONG_LIST_SIZE,
+  type Block,
+} from './blocks';
 import type { Lexicon } from './lexicon';
 import { findRuns } from './runs';
-import type { Segment } from './segment';
+import { isDosed, type Segment } from './segment';
 import { SUBHEADINGS } from './wordLists';
 
 export interface FoundList {
@@ -17,7 +24,6 @@ export const startOf = (segment: Segment | undefined) => segment?.words[0]?.star
 export const endOf = (segment: Segment | undefined) =>
   segment?.words[segment.words.length - 1]?.end ?? 0;
 
-const isDosed = ({ words }: Segment) => words.some(({ dosed }) => dosed);
 const sizeOf = ({ actives, main }: FoundList) => countKnown(actives) + countKnown(main);
 
 /** Pack text can interrupt a list. Stray names far from it are no part of it. */
@@ -31,9 +37,6 @@ function itemsOf(block: Block, lexicon: Lexicon): Segment[] {
     .filter((run) => countKnown(run) >= Math.min(3, largest) || isUnderHeading(run))
     .flat();
 }
-
-const holdsWater = (segments: Segment[], { water }: Lexicon) =>
-  segments.some(({ ingredient }) => ingredient === water);
 
 /** The rest of a list, after pack text or under a subheading, repeats next to nothing of it. */
 function continues(list: FoundList, items: Segment[], title: Segment[], lexicon: Lexicon): boolean {
@@ -165,6 +168,7 @@ export function findLists(segments: Segment[], lexicon: Lexicon): FoundList[] {
   }
   const isScrapOfProse =
     !first.heading &&
+    !holdsWater(first.main, lexicon) &&
     first.main.length > sizeOf(first) &&
     segments.filter((segment) => isProse(segment, lexicon)).length > 2;
   return isScrapOfProse ? [] : lists;

@@ -1,22 +1,17 @@
-import { nameKey, type Ingredient } from '../ingredients';
+import type { Ingredient } from '../ingredients';
 import { isFlagged } from '../score';
-import { firstKey, isProse } from './appearance';
-import { extendKey } from './clean';
-import { isIndexNumber } from './colours';
+import { isProse } from './appearance';
+import { checkFlagAgainstAside, readAside } from './asides';
 import type { Lexicon } from './lexicon';
-import { isPlantWord, isUnlistedPlant } from './plants';
-import { hasFlag, segment, segmentOf, type Segment } from './segment';
-import { settle } from './settle';
-import { differsInMeaning, editsAllowed, isSystematic, SLIP } from './spelling';
-import { Gap, type Word } from './tokenise';
+import { isUnlistedPlant } from './plants';
+import { segment, type Segment } from './segment';
+import { differsInMeaning, editsAllowed, isSystematic, keyOfWords, SLIP } from './spelling';
+import type { Word } from './tokenise';
 import type { NamedIngredient } from './types';
-import { QUALIFIERS } from './wordLists';
 
 const MOST_SUGGESTIONS = 4;
 const LONGEST_NAME_WORDS = 24;
 
-const keyOfWords = (words: Word[]) =>
-  words.reduce((key, word) => (QUALIFIERS.has(word.key) ? key : extendKey(key, word.key)), '');
 /** With the letter of a grade such as PEG-180M. */
 const digitsOf = (key: string) => key.match(/\d+(?:[a-z]$)?/g)?.join(' ');
 
@@ -26,9 +21,6 @@ export const named = ({ id, inciName, rating, evidence }: NamedIngredient): Name
   rating,
   evidence,
 });
-
-const isInciName = ({ words, ingredient }: Segment) =>
-  nameKey(keyOfWords(words)) === nameKey(ingredient?.inciName ?? '');
 
 interface Rival {
   ingredient: Ingredient;
@@ -46,7 +38,7 @@ function findRivals(key: string, lexicon: Lexicon): Rival[] {
   return rivals;
 }
 
-/** For slips that cross the spaces, as in "Cocamid opyl Betaine", which no single word explains. */
+/** For slips that cross the spaces, as in "Cocamid propyl Betaine", which no single word explains. */
 function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexicon): Rival | null {
   if (!best || best.edits === 0) return null;
   if (best.key.replace(/\./g, '') === key) return best;
@@ -68,34 +60,6 @@ function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexic
     strange.some((word) => isSystematic(word.key)) ||
     differsInMeaning(key, best.key, best.edits);
   return intact && isBroken && !isOwnName && digitsOf(key) === digitsOf(best.key) ? best : null;
-}
-
-/** An unknown name may be explained by its brackets: "Huile de coco (Cocos Nucifera Oil)". */
-function readAside(unknown: Segment, lexicon: Lexicon): Segment[] | null {
-  const at = unknown.words.findIndex(({ aside }) => aside);
-  const aside = unknown.words[at]?.aside;
-  if (!aside) return null;
-  const after = unknown.words.slice(at + 1);
-  if (!after.every(({ key }) => isPlantWord(key))) return null;
-  const inner = settle(segment([...aside, ...after], lexicon), lexicon);
-  const known = inner.filter(({ ingredient }) => ingredient);
-  const [first] = known;
-  if (!first?.ingredient) return null;
-  if (new Set(known.map(({ ingredient }) => ingredient?.id)).size > 1) {
-    return inner.map((part, index) => ({ ...part, gap: index === 0 ? unknown.gap : Gap.Comma }));
-  }
-  if (inner.length > known.length) return null;
-
-  // "Decyl Glucoside (Coconut Oil)" tells where a thing comes from, not what it is.
-  const host = unknown.words.slice(0, at + 1);
-
-  const isChemical = host.some(
-    ({ key }) => /(?:ed|yl|ate|ide|ine|ol|ic|esters?|acids?|\d)$/.test(key) && !QUALIFIERS.has(key),
-  );
-  if (isFlagged(first.ingredient) && (isChemical || (!isInciName(first) && after.length === 0)))
-    return null;
-  const isGuess = isFlagged(first.ingredient) && !isInciName(first);
-  return [segmentOf(unknown.words, first.ingredient, first.edits + (isGuess ? SLIP : 0))];
 }
 
 /** Flagged names inside an unread item, and the flagged forms of a species that it starts with. */
@@ -141,29 +105,6 @@ function review(item: Segment, lexicon: Lexicon): Segment {
     edits: isCloseCall || !repair ? 0 : Math.max(edits, SLIP),
     suggestions: suggestions.slice(0, MOST_SUGGESTIONS).map(named),
   };
-}
-
-const TREATMENT = /^(?:hydrogenated|hydrolyzed|fractionated|sulfated|saponified|acetylated|free)$/;
-
-/**
- * Brackets can take a flag away: "Coconut Oil (Hydrogenated)", "Vitamin E (Tocopheryl Acetate)",
- * and "CI 45410 (Red 28)", whose number two colours share.
- */
-function checkFlagAgainstAside(item: Segment, lexicon: Lexicon): Segment {
-  const aside = item.words[item.words.length - 1]?.aside;
-  if (!aside || !item.ingredient || !hasFlag(item)) return item;
-  const key = keyOfWords(item.words);
-  const remark = keyOfWords(aside);
-  if (TREATMENT.test(remark) && !key.includes(remark))
-    return segmentOf(item.words, lexicon.names.get(remark + key) ?? null);
-
-  const [inner, ...rest] = segment(aside, lexicon);
-  if (!inner?.ingredient || inner.edits > 0 || rest.length > 0 || isUnlistedPlant(inner.ingredient))
-    return item;
-  const isMoreExact = isIndexNumber(firstKey(item))
-    ? /^(?:red|d|fd)/.test(remark)
-    : !isInciName(item) && isInciName(inner);
-  return isMoreExact ? segmentOf(item.words, inner.ingredient) : item;
 }
 
 /** Looks again at whatever was not read exactly: undoes close calls and gathers suggestions. */

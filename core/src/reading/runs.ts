@@ -1,12 +1,52 @@
 import { hasLeadIn, isCode, isNameLike, isProse } from './appearance';
-import { countKnown, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
+import { countKnown, holdsWater, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
 import type { Lexicon } from './lexicon';
-import type { Segment } from './segment';
+import { isDosed, type Segment } from './segment';
 import { Gap } from './tokenise';
+import { PACK_WORDS, QUALIFIERS } from './wordLists';
 
 const WEIGHT = { name: 1, unknown: 0, mention: -0.5, prose: -0.9, newSentence: -1 };
 /** A run ends once its score has fallen this far from its peak. */
 const PATIENCE = 6;
+
+const LONGEST_ODD_ITEM = 4;
+
+/** Whether an everyday word in a short item, as in "Skin Complex", is all that looks like prose. */
+function isOddItem({ words, gap }: Segment, next: Segment | undefined): boolean {
+  const isBetweenCommas = gap === Gap.Comma || (gap >= Gap.Line && next?.gap === Gap.Comma);
+  const isPackText =
+    words.some(({ key }) => PACK_WORDS.has(key)) || words.every(({ key }) => QUALIFIERS.has(key));
+  return isBetweenCommas && words.length <= LONGEST_ODD_ITEM && !isPackText;
+}
+
+function findProse(sentence: Segment[], lexicon: Lexicon): boolean[] {
+  const prose = sentence.map((segment) => isProse(segment, lexicon));
+  const isItemised =
+    prose.includes(true) &&
+    (sentence[0]?.ingredient || holdsWater(sentence, lexicon)) &&
+    sentence.every((segment, index) => !prose[index] || isOddItem(segment, sentence[index + 1]));
+  return isItemised ? prose.fill(false) : prose;
+}
+
+/** A sentence with prose in it is still a list if it opens as one, or names enough. */
+function isList(
+  sentence: Segment[],
+  prose: boolean[],
+  isUnderHeading: boolean,
+  lexicon: Lexicon,
+): boolean {
+  const firstProse = prose.indexOf(true);
+  if (firstProse < 0) return true;
+  const opening = sentence.slice(0, firstProse);
+  if (countKnown(opening) >= (isUnderHeading ? 1 : holdsWater(opening, lexicon) ? 2 : 3))
+    return true;
+  const isEnumeration =
+    sentence.slice(0, 2).some(hasLeadIn) ||
+    (firstProse === 0 && sentence.some(({ gap }) => gap === Gap.And));
+  if (isEnumeration && !holdsWater(sentence, lexicon))
+    return countKnown(sentence) >= LONG_LIST_SIZE;
+  return countKnown(sentence) >= (isUnderHeading ? 2 : LIST_SIZE - 1);
+}
 
 /** Weighs each segment as evidence of a list. A name in a sentence of prose is only a mention. */
 function weigh({ segments, kind }: Block, lexicon: Lexicon): number[] {
@@ -15,35 +55,16 @@ function weigh({ segments, kind }: Block, lexicon: Lexicon): number[] {
     let to = from + 1;
     while ((segments[to]?.gap ?? Gap.Line) < Gap.Line) to++;
     const sentence = segments.slice(from, to);
-    const prose = sentence.map((segment) => isProse(segment, lexicon));
-    const firstProse = prose.indexOf(true);
-    const known = countKnown(sentence);
-    const opensAsList =
-      firstProse > 0 &&
-      countKnown(sentence.slice(0, firstProse)) >= (from === 0 && kind !== 'plain' ? 1 : 3);
-    const isIntroduced =
-      sentence.slice(0, 2).some(hasLeadIn) &&
-      !sentence.some(({ ingredient }) => ingredient === lexicon.water);
-    const isList =
-      firstProse < 0 ||
-      opensAsList ||
-      known >= (isIntroduced ? LONG_LIST_SIZE : LIST_SIZE - 1) ||
-      (from === 0 && kind !== 'plain' && known > 1 && !isIntroduced);
+    const prose = findProse(sentence, lexicon);
+    const isListed = isList(sentence, prose, from === 0 && kind !== 'plain', lexicon);
     sentence.forEach((segment, index) => {
+      const opensSentence = index === 0 && segment.gap >= Gap.Stop && sentence.length > 1;
       if (segment.ingredient)
         weights.push(
-          isList || segment.words.some(({ dosed }) => dosed && kind === 'active')
-            ? WEIGHT.name
-            : WEIGHT.mention,
+          isListed || (kind === 'active' && isDosed(segment)) ? WEIGHT.name : WEIGHT.mention,
         );
-      else if (prose[index] || !isList)
-        weights.push(
-          WEIGHT.prose +
-            (index === 0 && segment.gap >= Gap.Stop && sentence.length > 1
-              ? WEIGHT.newSentence
-              : 0),
-        );
-      else weights.push(WEIGHT.unknown);
+      else if (isListed && !prose[index]) weights.push(WEIGHT.unknown);
+      else weights.push(WEIGHT.prose + (opensSentence ? WEIGHT.newSentence : 0));
     });
     from = to;
   }

@@ -48,6 +48,8 @@ export const isInNumber = (before: Word | undefined, word: Word | undefined) =>
 
 export const hasFlag = ({ ingredient }: Segment) => ingredient !== null && isFlagged(ingredient);
 
+export const isDosed = ({ words }: Segment) => words.some(({ dosed }) => dosed);
+
 /** One segment of several, read as one of them was, or unknown. */
 export const join = (parts: Segment[], reading: Segment | null) =>
   segmentOf(

@@ -9,9 +9,10 @@ import {
   lastKey,
 } from './appearance';
 import { EVIDENCE, evidenceOfBoundary } from './boundaries';
+import { isDyeFamily } from './colours';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
-import { hasFlag, isInNumber, join, segmentOf, type Segment } from './segment';
+import { hasFlag, isDosed, isInNumber, join, segmentOf, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
 import { Gap } from './tokenise';
 import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './wordLists';
@@ -28,14 +29,21 @@ const MOST_JOINED_WORDS = 60;
 const isBatchCode = (segment: Segment) =>
   isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
 
+/** Oils and waxes start hundreds of names such as "Coconut Oil Ethyl Esters". */
+const isDerivative = (left: Segment, right: Segment) =>
+  !right.ingredient &&
+  /(?:oil|butter|wax)$/.test(lastKey(left)) &&
+  /^(?:esters|amides)$/.test(lastKey(right));
+
 /** A flagged name is cut out only where commas are plainly lost, and nothing says that it is a part. */
 function isLostComma(left: Segment, right: Segment, { lexicon, lostCommas }: Context): boolean {
   const evidence = evidenceOfBoundary(left, right, lexicon);
-  if (lostCommas === 0 && COMPOUND_ENDING.test(lastKey(right))) return false;
+  if (isDerivative(left, right) || (lostCommas < 2 && COMPOUND_ENDING.test(lastKey(right))))
+    return false;
   if (!hasFlag(left) && !hasFlag(right))
     return evidence > (lostCommas > 0 ? EVIDENCE.loose : EVIDENCE.strict);
   const isPart = hasFlag(left)
-    ? COMPOUND_ENDING.test(lastKey(right))
+    ? COMPOUND_ENDING.test(lastKey(right)) || firstKey(right) === 'carboxylic'
     : isModifier(lastKey(left), lexicon) || isOpenEnded(left);
   return lostCommas > 1 && !isPart && evidence > EVIDENCE.loose + EVIDENCE.flag;
 }
@@ -63,11 +71,11 @@ function endsBefore(
 /** Whether the unknown words before a name are something else than the start of a longer name. */
 function startsAfter(unknown: Segment, name: Segment, context: Context): boolean {
   const { lexicon } = context;
+  if (unknown.words.length === 1 && isDyeFamily(firstKey(unknown), firstKey(name))) return false;
   if (firstKey(name) === 'aqua' || isBatchCode(unknown)) return true;
   if (!isProse(unknown, lexicon)) return isLostComma(unknown, name, context);
   const last = lastKey(unknown);
-  const isDrugFact =
-    name.words.some(({ dosed }) => dosed) && /^(?:purpose|sunscreen)s?$/.test(last);
+  const isDrugFact = isDosed(name) && /^(?:purpose|sunscreen)s?$/.test(last);
   const mayStartList =
     name.ingredient === lexicon.water || (name.gap === Gap.Wrap && !hasFlag(name));
   return isDrugFact || (mayStartList && !PROSE_WORDS.has(last));
@@ -75,7 +83,7 @@ function startsAfter(unknown: Segment, name: Segment, context: Context): boolean
 
 /** A separator is trusted, unless it falls in "1,2-", after a modifier, or in a sentence. */
 function isSeparatorInName(left: Segment, right: Segment, lexicon: Lexicon): boolean {
-  if (left.ingredient) return false;
+  if (left.ingredient) return right.gap === Gap.Line && hasFlag(left) && isDerivative(left, right);
   switch (right.gap) {
     case Gap.Comma:
       return (

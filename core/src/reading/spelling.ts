@@ -1,4 +1,4 @@
-import { isDigit } from './clean';
+import { extendKey, isDigit } from './clean';
 import type { Lexicon } from './lexicon';
 import type { Neighbour } from './nearby';
 import { Gap, type Word } from './tokenise';
@@ -9,11 +9,14 @@ const PREFIX =
 const STEM =
   'meth|eth|prop|propi|but|butyr|pent|hex|hept|oct|non|dec|capr|capryl|laur|myr|myrist|cet|cetear|palm|palmit|stear|ol|ole|linol|linole|linolen|arachid|behen|eruc|coc|acet|lact|mal|male|citr|benz|phen|vin|all|am|acr|acryl|glyc|glycer|gluc|sorb|sulf|phosph|nitr|chlor|brom|fluor|bor|carbon|silic|squal|lanol';
 const ENDING =
-  'yl|oyl|ylene|ate|oate|ite|ide|ane|ene|one|an|anol|anal|anoate|anoic|enyl|enol|enal|enoate|ol|al|ic|oic|eth|oxy|amine|amide|amido|ose';
+  'yl|oyl|ylene|ate|oate|ite|ide|ane|ene|one|an|anol|anal|anoate|anoic|enoic|enyl|enol|enal|enoate|ol|al|ic|oic|eth|oxy|amine|amide|amido|ose';
 const SYSTEMATIC = new RegExp(`^(?:(?:${PREFIX}){0,3}(?:${STEM})(?:${ENDING}){1,2}){1,3}$`);
 const MEANINGFUL_ENDING = /(?:ate|ite|ide|ine|one|ene|ane|ol|al|oyl|yl|ic|ose|ase|eth|ium)s?$/;
 const STEM_LETTERS = 4;
 const MEANINGFUL_START = /^(?:di|tri|bi|iso|de|un|n|m|a)$/;
+
+export const keyOfWords = (words: Word[]) =>
+  words.reduce((key, word) => (QUALIFIERS.has(word.key) ? key : extendKey(key, word.key)), '');
 
 /** The weight, in edits, of a repair that changes no letter's shape. */
 export const SLIP = 0.5;
@@ -36,13 +39,10 @@ export const isSystematic = (word: string) => word.length <= 40 && SYSTEMATIC.te
 /** Sulfite is no slip for sulfate, nor distearate for stearate. */
 export function differsInMeaning(printed: string, known: string, edits: number): boolean {
   // Slips are scattered. Two within a word's first letters make another stem: soyamide, cocamide.
-  if (
-    edits > 1 &&
-    printed.slice(-Math.max(printed.length, known.length) + STEM_LETTERS) ===
-      known.slice(-Math.max(printed.length, known.length) + STEM_LETTERS) &&
-    !known.endsWith(printed)
-  )
-    return true;
+  const afterStem = STEM_LETTERS - Math.max(printed.length, known.length);
+  const isOtherStem =
+    printed.slice(afterStem) === known.slice(afterStem) && !known.endsWith(printed);
+  if (edits > 1 && isOtherStem) return true;
   const [shorter, longer] = printed.length < known.length ? [printed, known] : [known, printed];
   const addedStart = longer.endsWith(shorter) ? longer.slice(0, -shorter.length) : '';
   if (MEANINGFUL_START.test(addedStart) && (addedStart.length > 1 || longer === printed))

@@ -1,6 +1,6 @@
 import { findAsides } from './brackets';
-import { americanise, clean, isDigit, spellOut } from './clean';
-import { findMarkers, type MarkerKind } from './markers';
+import { americanise, clean, isDigit, PADDING, spellOut } from './clean';
+import { findMarkers, type Marker, type MarkerKind } from './markers';
 
 /** What stands between two words, weakest first. From `Dash` on, it separates items. */
 export const Gap = {
@@ -38,12 +38,16 @@ const FIRST_ITEM_NUMBERS = /^ *1[.)] .*\n[\s\0]*2[.)] /m;
 const JOINERS = new Set(['and', 'et', 'und']);
 const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit', 'sp', 'g', 'incl']);
 const MAY_VARY = /[^ -~\n]|sulph|inium|our|sed|erine/;
+const SPACE = 32;
+const NO_ASIDES = new Map<number, number>();
 
 const isLetter = (code: number) => (code >= 97 && code <= 122) || code > 191 || isDigit(code);
+const continuesWord = (code: number) => isLetter(code) || code === PADDING.charCodeAt(0);
+const wider = (a: Gap, b: Gap) => (a > b ? a : b);
 
-function matchEnd(pattern: RegExp, text: string, at: number): number {
+function matchEnd(pattern: RegExp, text: string, at: number): number | undefined {
   pattern.lastIndex = at;
-  return pattern.test(text) ? pattern.lastIndex : -1;
+  return pattern.test(text) ? pattern.lastIndex : undefined;
 }
 
 function classifyGap(between: string, previous: Word, key: string): Gap {
@@ -52,10 +56,8 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (between === '.' && /^[a-z]$/.test(previous.key)) return Gap.Glued;
   if (between === ', ' || between === ',') return Gap.Comma;
   const gap = between.replace(/[^\n,;|:.!?/\\&+* -]/g, '');
-  if (gap.includes(':'))
-    return between === ':' && /\d\d$/.test(previous.key) && /^\d$/.test(key)
-      ? Gap.Glued
-      : Gap.Colon;
+  const isLakeNumber = between === ':' && /\d\d \d$/.test(`${previous.key} ${key}`);
+  if (gap.includes(':')) return isLakeNumber ? Gap.Glued : Gap.Colon;
   if (/[,;]/.test(gap)) return Gap.Comma;
   if (/\n *\n/.test(gap)) return Gap.Paragraph;
   if (/[.!?]/.test(gap) && !ABBREVIATIONS.has(previous.key)) return Gap.Stop;
@@ -87,105 +89,105 @@ function promoteLineBreaks(words: Word[], cleaned: string): void {
   });
 }
 
+interface Source {
+  cleaned: string;
+  /** Closing offsets of brackets, by opening offset. */
+  asides: Map<number, number>;
+  isNumbered: boolean;
+  mayVary: boolean;
+}
+
+/** Reads one stretch of a text. Each `take` method returns the offset to go on from. */
+class Scanner {
+  readonly words: Word[] = [];
+  private previous: Word | undefined;
+  private gapStart = 0;
+  private leastGap: Gap = Gap.Glued;
+
+  constructor(private readonly source: Source) {}
+
+  scan(from: number, to: number, markers: Marker[]): Word[] {
+    let next = 0;
+    for (let at = from; at < to;) {
+      let marker = markers[next];
+      while (marker && marker.start < at) marker = markers[++next];
+      const code = this.source.cleaned.charCodeAt(at);
+      if (marker?.start === at) at = this.add('', at, marker.end, marker.kind);
+      else if (!isLetter(code)) at = (code === SPACE ? undefined : this.takeAside(at)) ?? at + 1;
+      else
+        at =
+          (isDigit(code) ? this.takeNumber(at) : undefined) ??
+          this.takeWord(at, marker?.start ?? to);
+    }
+    return this.words;
+  }
+
+  private gapAt(at: number, key = ''): Gap {
+    if (!this.previous) return Gap.Paragraph;
+    const between = this.source.cleaned.slice(this.gapStart, at);
+    return wider(this.leastGap, classifyGap(between, this.previous, key));
+  }
+
+  private skipTo(end: number, leastGap: Gap): number {
+    this.leastGap = leastGap;
+    return (this.gapStart = end);
+  }
+
+  private add(key: string, start: number, end: number, marker: MarkerKind | null): number {
+    const gap = this.gapAt(start, key);
+    this.previous = { key, start, end, gap, aside: null, dosed: false, marker };
+    this.words.push(this.previous);
+    return this.skipTo(end, Gap.Glued);
+  }
+
+  private takeAside(at: number): number | undefined {
+    const { previous, source } = this;
+    const closing = source.asides.get(at);
+    if (closing === undefined || !previous || previous.marker || this.gapAt(at) >= Gap.Comma)
+      return undefined;
+    const inside = new Scanner({ ...source, asides: NO_ASIDES }).scan(at + 1, closing, []);
+    if (inside.length === 1 && inside[0]?.key === 'and') return this.skipTo(closing + 1, Gap.Comma);
+    if (inside.length > 0) previous.aside ??= inside;
+    else previous.dosed ||= matchEnd(AMOUNT, source.cleaned, at) !== undefined;
+    previous.end = closing + 1;
+    return this.skipTo(closing + 1, wider(this.leastGap, Gap.Space));
+  }
+
+  /** An amount, or the number of a numbered line. */
+  private takeNumber(at: number): number | undefined {
+    const { previous, source } = this;
+    const end = matchEnd(AMOUNT, source.cleaned, at);
+    if (end === undefined) {
+      const numberEnd = source.isNumbered ? matchEnd(ITEM_NUMBER, source.cleaned, at) : undefined;
+      return numberEnd && this.skipTo(numberEnd, Gap.Line);
+    }
+    const gap = this.gapAt(at);
+    const isTrailing = gap < Gap.Slash || gap === Gap.Dash || gap === Gap.Colon;
+    if (!previous || previous.marker || !isTrailing) return this.skipTo(end, gap);
+    previous.dosed = true;
+    previous.end = end;
+    return this.skipTo(end, Gap.And);
+  }
+
+  private takeWord(at: number, limit: number): number {
+    const { cleaned, mayVary } = this.source;
+    let end = at + 1;
+    while (end < limit && continuesWord(cleaned.charCodeAt(end))) end++;
+    const printed = cleaned.slice(at, end);
+    if (this.previous && printed.length < 4 && JOINERS.has(printed))
+      return this.skipTo(end, wider(this.gapAt(at), Gap.And));
+    const key = mayVary && MAY_VARY.test(printed) ? americanise(spellOut(printed)) : printed;
+    return this.add(key, at, end, null);
+  }
+}
+
 /** Splits a text into words and markers. Amounts are dropped, and brackets hang on their word. */
 export function tokenise(text: string): Word[] {
   const cleaned = clean(text);
   const { asides, markers } = findAsides(cleaned, findMarkers(cleaned));
-  const mayVary = MAY_VARY.test(cleaned);
   const isNumbered = FIRST_ITEM_NUMBERS.test(cleaned);
-  let nextMarker = 0;
-
-  function scan(from: number, to: number, isAside: boolean): Word[] {
-    const words: Word[] = [];
-    let previous: Word | undefined;
-    let gapStart = from;
-    let leastGap: Gap = Gap.Glued;
-    const gapAt = (at: number, key = '') =>
-      previous
-        ? (Math.max(leastGap, classifyGap(cleaned.slice(gapStart, at), previous, key)) as Gap)
-        : Gap.Paragraph;
-    const add = (key: string, start: number, end: number, marker: MarkerKind | null) => {
-      previous = { key, start, end, gap: gapAt(start, key), aside: null, dosed: false, marker };
-      words.push(previous);
-      gapStart = end;
-      leastGap = Gap.Glued;
-    };
-
-    for (let at = from; at < to;) {
-      let marker = isAside ? undefined : markers[nextMarker];
-      while (marker && marker.start < at) marker = markers[++nextMarker];
-      if (marker?.start === at) {
-        add('', at, marker.end, marker.kind);
-        at = marker.end;
-        continue;
-      }
-
-      const code = cleaned.charCodeAt(at);
-      if (!isLetter(code)) {
-        const closing = code === 32 ? undefined : asides.get(at);
-        if (
-          closing !== undefined &&
-          previous &&
-          !previous.marker &&
-          !isAside &&
-          gapAt(at) < Gap.Comma
-        ) {
-          const inside = scan(at + 1, closing, true);
-          if (inside.length === 1 && inside[0]?.key === 'and') leastGap = Gap.Comma;
-          else {
-            if (inside.length > 0) previous.aside ??= inside;
-            previous.dosed ||= inside.length === 0 && matchEnd(AMOUNT, cleaned, at) > 0;
-            previous.end = closing + 1;
-          }
-          leastGap = Math.max(leastGap, Gap.Space) as Gap;
-          gapStart = at = closing + 1;
-        } else at++;
-        continue;
-      }
-
-      if (isDigit(code)) {
-        const amountEnd = matchEnd(AMOUNT, cleaned, at);
-        if (amountEnd > 0) {
-          const gap = gapAt(at);
-          const isTrailing = gap < Gap.Slash || gap === Gap.Dash || gap === Gap.Colon;
-          if (previous && !previous.marker && isTrailing) {
-            previous.dosed = true;
-            previous.end = amountEnd;
-            leastGap = Gap.And;
-          } else leastGap = gap;
-          gapStart = at = amountEnd;
-          continue;
-        }
-        const numberEnd = isNumbered ? matchEnd(ITEM_NUMBER, cleaned, at) : -1;
-        if (numberEnd > 0) {
-          leastGap = Gap.Line;
-          gapStart = at = numberEnd;
-          continue;
-        }
-      }
-
-      const limit = Math.min(to, marker?.start ?? to);
-      let end = at + 1;
-      for (let next; end < limit && (isLetter((next = cleaned.charCodeAt(end))) || next === 0);)
-        end++;
-      const printed = cleaned.slice(at, end);
-      if (previous && printed.length < 4 && JOINERS.has(printed)) {
-        leastGap = Math.max(gapAt(at), Gap.And) as Gap;
-        gapStart = end;
-      } else {
-        add(
-          mayVary && MAY_VARY.test(printed) ? americanise(spellOut(printed)) : printed,
-          at,
-          end,
-          null,
-        );
-      }
-      at = end;
-    }
-    return words;
-  }
-
-  const words = scan(0, cleaned.length, false);
+  const scanner = new Scanner({ cleaned, asides, isNumbered, mayVary: MAY_VARY.test(cleaned) });
+  const words = scanner.scan(0, cleaned.length, markers);
   if (cleaned.includes('\n')) promoteLineBreaks(words, cleaned);
   return words;
 }

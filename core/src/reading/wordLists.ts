@@ -32,19 +32,26 @@ export const LEAD_INS = setOf(`
   with contains contain containing including includes like from features featuring avec mit con
   contient contiene enthalt`);
 
-/** Words of sentences and of pack text, which no ingredient's name holds. */
-export const PROSE_WORDS = new Set([
+/** They give away pack text, however short it is. */
+export const PACK_WORDS = new Set([
   ...REMARK_WORDS,
   ...LEAD_INS,
   ...setOf(`
-    the this that these those is are was be been has have it its for to in on at by as or if not
-    your you our we all can will when while which into onto than then only also other more most use used
-    using uses apply avoid keep store rinse massage helps help provides protects leaves made
-    manufactured distributed tested formulated contact eyes face hands hair reach children external
-    daily product products ingredient ingredients directions direction warning warnings caution
-    note please see visit www com ltd inc llc gmbh ml oz fl net wt batch lot exp spf purpose
-    sunscreen sunscreens skin cream lotion serum moisturiser moisturizer cleanser shampoo
-    dermatologically recycle recyclable packaging formula questions
+    in by for to use apply avoid keep store rinse manufactured distributed tested external
+    directions direction warning warnings caution note please see visit www com ltd inc llc gmbh
+    ml oz fl net wt batch lot exp spf purpose sunscreen sunscreens dermatologically recycle
+    recyclable packaging questions`),
+]);
+
+/** Words of sentences and of pack text, which no ingredient's name holds. */
+export const PROSE_WORDS = new Set([
+  ...PACK_WORDS,
+  ...setOf(`
+    the this that these those is are was be been has have it its on at as or if not your you our
+    we all can will when while which into onto than then only also other more most used using uses
+    massage helps help provides protects made formulated contact eyes face hands hair reach
+    children daily product products ingredient ingredients skin cream lotion serum moisturiser
+    moisturizer cleanser shampoo formula
     les des pour sur dans une est pas par aux peau yeux fabrique
     los las para por del que una piel uso ojos hecho fabricado modo sin
     der die das fur von bei nicht auf haut anwendung hergestellt

@@ -23,6 +23,15 @@ describe('finding the list', () => {
       'marketing that names ingredients',
       `Enriched with honey, coconut oil, lanolin, cocoa butter and squalane. ${LIST}.`,
     ],
+    [
+      'marketing that opens with names',
+      `Coconut oil, cocoa butter and lanolin for your skin. ${LIST}.`,
+    ],
+    [
+      'a sentence that enumerates',
+      `${LIST}. Many people dislike the feel of talc, coconut oil, cocoa butter, oleic acid and beeswax.`,
+    ],
+    ['a note on amounts', LIST.replace('Isopropyl', 'and less than 2% of: Isopropyl')],
     ['marketing after it', `${LIST}. Our balm is made with coconut oil, lanolin and love.`],
     ['key ingredients', `Key ingredients: Coconut Oil, Lanolin, Squalane.\nIngredients: ${LIST}`],
     ['a product named after an ingredient', `Cocoa Butter\n\n${LIST}`],
@@ -51,6 +60,7 @@ describe('finding the list', () => {
     `${LIST}. Lanolin, cocoa butter and coconut oil free.`,
     `${LIST}. Sans lanoline, huile de coco.`,
     `${LIST}. 0% lanolin, coconut oil.`,
+    `${LIST}. It doesn’t contain lanolin, coconut oil, talc, cocoa butter, oleic acid.`,
     `${LIST}.\n\nWe never use irritants, including: lanolin, D.E.A, e.g. urea, coconut oil, talc and alumina`,
   ])('what is absent is never listed: %j', (text) => expect(reading(text)).toBe(READ));
 
@@ -58,6 +68,12 @@ describe('finding the list', () => {
     const expected = '?Vorplex | Aqua | ?Qwzzt Dust | Glycerin | Talc | ?Snargle';
     expect(reading('Vorplex, Aqua, Qwzzt Dust, Glycerin, Talc, Snargle')).toBe(expected);
     expect(reading('Vorplex\nAqua\nQwzzt Dust\nGlycerin\nTalc\nSnargle')).toBe(expected);
+  });
+
+  test('a short item is not dropped for an everyday word in it', () => {
+    expect(reading('Mystery Ingredient, Aqua, Glycerin, Skin Complex, Our Own Formula')).toBe(
+      '?Mystery Ingredient | Aqua | Glycerin | ?Skin Complex | ?Our Own Formula',
+    );
   });
 
   test('pack text in the middle does not end the list', () => {

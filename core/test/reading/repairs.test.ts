@@ -91,6 +91,11 @@ describe('real names', () => {
     'Adipic Acid/Lauric Acid/Glycerin Copolymer',
     'Cocos Nucifera Oil/Aloe Barbadensis Leaf Extract Ferment',
     'Coconut Oil (Hydrogenated)',
+    'Natural Red 4',
+    'Disperse Red 17',
+    'Laureth-4 Carboxylic Acid',
+    'Saponified Oils (Olive Oil, Coconut Oil)',
+    'Wheat Germ Oil/Palm Oil Aminopropanediol Esters',
     'Decyl Vorplexide (Coconut Oil)',
     'Cocos Nucifera',
   ];
