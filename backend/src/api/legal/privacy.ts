@@ -12,8 +12,9 @@ export const privacy: Page = {
     <h2>What the server stores</h2>
     <ul>
       <li>
-        <b>Account:</b> your email and a hash of your password, or the identifier and sign-in token
-        that Apple or Google gives us; your sessions; and when you accepted the disclaimer.
+        <b>Account:</b> your email and a hash of your password, or the identifier that Apple or
+        Google gives us, with a hash of your email and, for Apple, a sign-in token; your sessions;
+        and when you accepted the disclaimer.
       </li>
       <li>
         <b>Profile:</b> handle, display name, and an avatar and skin concerns if you add them.
@@ -40,14 +41,16 @@ export const privacy: Page = {
     <p>
       Photos of labels are read on your phone and are never sent. If you look for friends among your
       contacts, only hashes of their emails and numbers are sent; they are compared and discarded.
-      The phone also keeps a copy of your data for offline use, until you sign out.
+      The phone also keeps a copy of your data for offline use, until you sign out. Only an
+      unconfirmed receipt and the times of unsent scans stay after that.
     </p>
 
     <h2>Who sees what</h2>
     <ul>
       <li>
-        Other members see your handle, name, avatar, favourites, reviews and posts, whom you follow
-        and who follows you.
+        Other members see your handle, name, avatar, favourites, reviews and posts, and your
+        follower and following counts. People you follow may be suggested to your followers, who
+        also see how many of their friends use a product.
       </li>
       <li>
         Scans and routines are shown only to your followers unless you make them public. Any member
