@@ -1,48 +1,70 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { updateMe } from '@porescore/core/contract/account';
-import { useUpdateMe } from '@/api/account';
+import type { Me } from '@porescore/core/contract/account';
+import { countOf } from '@porescore/core/wording';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useContactMatches } from '@/api/community/contacts';
 import { signOut } from '@/api/session';
-import { Button, FormField, Screen } from '@/components/base';
+import { Button, Card, Divider, Notice, Screen } from '@/components/base';
 import { FormFailure } from '@/components/state';
-import { showFailure } from '@/lib/formErrors';
-
-const resolver = zodResolver(updateMe.body.pick({ handle: true, displayName: true }).required());
+import { ContactMatch, NO_MATCHES } from '@/screens/people/ContactMatch';
+import { FindableSwitch } from '@/screens/people/FindableSwitch';
+import { PeopleList } from '@/screens/people/PeopleList';
+import { ProfileFields } from '@/screens/people/ProfileFields';
+import { useProfileForm } from '@/screens/people/useProfileForm';
+import { updateMember } from '@/store/session';
 
 export function ProfileSetupScreen() {
-  const form = useForm({ resolver, defaultValues: { handle: '', displayName: '' } });
-  const { mutate, isPending } = useUpdateMe();
+  const matches = useContactMatches({ automatic: false });
+  const friends = matches.data ?? [];
+  // A handle in the session opens the tabs, so it waits here while friends are followed.
+  const [saved, setSaved] = useState<Me>();
+  const { form, submit, isSaving } = useProfileForm(friends.length > 0 ? setSaved : updateMember);
 
-  const submit = form.handleSubmit((profile) => {
-    if (!isPending) mutate(profile, { onError: (error) => showFailure(form, error) });
-  });
+  if (saved) {
+    return (
+      <Screen
+        key="friends"
+        title="Follow your friends"
+        footer={<Button label="Done" onPress={() => updateMember(saved)} />}
+      >
+        <Card title="From your contacts">
+          <PeopleList people={friends} linked={false} />
+        </Card>
+      </Screen>
+    );
+  }
 
   return (
     <Screen
       title="Set up your profile"
       actions={<Button compact variant="plain" label="Sign out" onPress={() => signOut()} />}
-      footer={<Button label="Continue" busy={isPending} onPress={submit} />}
+      footer={
+        <>
+          <FormFailure control={form.control} onRetry={submit} />
+          <Button label="Continue" busy={isSaving} onPress={submit} />
+        </>
+      }
     >
-      <FormField
-        control={form.control}
-        name="handle"
-        label="Handle"
-        hint="Friends find you by it. 3 to 20 letters, digits or underscores."
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('displayName')}
-      />
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Display name"
-        autoComplete="name"
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-      />
-      <FormFailure control={form.control} onRetry={submit} />
+      <ProfileFields form={form} />
+      <Card title="Find friends (optional)">
+        <ContactMatch matches={matches} />
+        {matches.data && (
+          <Notice
+            icon="people-outline"
+            message={
+              friends.length > 0
+                ? `Found ${countOf(friends.length, 'friend')}. You can follow them next.`
+                : NO_MATCHES
+            }
+          />
+        )}
+        <Divider />
+        <Controller
+          control={form.control}
+          name="findable"
+          render={({ field }) => <FindableSwitch value={!!field.value} onChange={field.onChange} />}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import type { Person } from '@porescore/core/contract/people';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { ContactsRefused } from '@/api/community/contacts';
+import { useIsOnline } from '@/api/online';
+import { Button, Notice, Text } from '@/components/base';
+import { ErrorNotice } from '@/components/state';
+import { addressBook } from '@/device/contacts';
+
+export const NO_MATCHES = 'None of your contacts has chosen to be found here yet.';
+const HANDLE_SEARCH = 'You can still find friends by searching for their handle.';
+
+/** Says what will be sent, and only then asks for the address book. */
+export function ContactMatch({ matches }: { matches: UseQueryResult<Person[]> }) {
+  const isOnline = useIsOnline();
+  if (!addressBook) {
+    return <Notice message={`This browser cannot read contacts. ${HANDLE_SEARCH}`} />;
+  }
+  return (
+    <>
+      <Text variant="caption" color="secondary">
+        To find friends, we send hashes of your contacts’ phone numbers and emails to our server,
+        which does not keep them. Names stay on your phone.
+      </Text>
+      {matches.error instanceof ContactsRefused ? (
+        <Notice message={`Your contacts were not shared, so this is skipped. ${HANDLE_SEARCH}`} />
+      ) : (
+        <ErrorNotice error={matches.error} />
+      )}
+      <Button
+        compact
+        variant="soft"
+        icon="people-outline"
+        label={matches.data ? 'Match again' : 'Match my contacts'}
+        busy={matches.isFetching}
+        disabled={!isOnline}
+        onPress={() => matches.refetch()}
+      />
+    </>
+  );
+}

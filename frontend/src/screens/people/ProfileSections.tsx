@@ -1,0 +1,102 @@
+import type { Profile } from '@porescore/core/contract/people';
+import type { Post } from '@porescore/core/contract/posts';
+import type { ProductSummary } from '@porescore/core/contract/products';
+import { SLOT_NAMES, SLOTS, type Slot } from '@porescore/core/shelf';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useMe } from '@/api/account';
+import { Card, Column, Icon, Pill, Row, Segments, Text } from '@/components/base';
+import { HiddenLabel } from '@/components/domain/HiddenLabel';
+import { ProductRow } from '@/components/domain/ProductRow';
+import { timeAgo } from '@/lib/timeAgo';
+import { SLOT_ICONS } from '@/screens/shelf/looks';
+
+const SLOT_OPTIONS = SLOTS.map((slot) => ({
+  value: slot,
+  label: SLOT_NAMES[slot],
+  icon: SLOT_ICONS[slot],
+}));
+
+/** Routines, favourites and recent scans. */
+export function ProfileSections({ profile }: { profile: Profile }) {
+  const me = useMe();
+  const isOwn = profile.id === me.id;
+  const [slot, setSlot] = useState<Slot>('am');
+  const { routines, favourites, scans } = profile;
+  const audience = (isPublic: boolean) =>
+    isOwn && (
+      <Pill
+        icon={isPublic ? 'eye-outline' : 'lock-closed-outline'}
+        label={isPublic ? 'Public' : 'Followers only'}
+      />
+    );
+  return (
+    <>
+      <Card title="Routines" accessory={audience(me.routinePublic)}>
+        {routines ? (
+          <>
+            <Segments label="Routine" options={SLOT_OPTIONS} value={slot} onChange={setSlot} />
+            <Products
+              numbered
+              products={routines[slot]}
+              empty={`No ${SLOT_NAMES[slot]} steps yet.`}
+            />
+          </>
+        ) : (
+          <FollowersOnly what="routines" />
+        )}
+      </Card>
+      <Card title="Favourites">
+        <Products products={favourites} empty="No favourites yet." />
+      </Card>
+      <Card title="Recent scans" accessory={audience(me.scansPublic)}>
+        {scans ? <Scans scans={scans} isOwn={isOwn} /> : <FollowersOnly what="scans" />}
+      </Card>
+    </>
+  );
+}
+
+function FollowersOnly({ what }: { what: string }) {
+  return (
+    <Row gap="sm">
+      <Icon name="lock-closed-outline" size={18} color="secondary" />
+      <Text color="secondary" style={{ flex: 1 }}>
+        Only followers can see these {what}.
+      </Text>
+    </Row>
+  );
+}
+
+function Products(props: { products: ProductSummary[]; empty: string; numbered?: boolean }) {
+  const navigation = useNavigation();
+  if (props.products.length === 0) return <Text color="secondary">{props.empty}</Text>;
+  return props.products.map((product, index) => (
+    <ProductRow
+      key={product.id}
+      product={product}
+      score={product}
+      detail={props.numbered ? `Step ${index + 1}` : undefined}
+      onPress={() => navigation.navigate('Product', { productId: product.id })}
+    />
+  ));
+}
+
+function Scans({ scans, isOwn }: { scans: Post[]; isOwn: boolean }) {
+  const navigation = useNavigation();
+  if (scans.length === 0) return <Text color="secondary">No scans yet.</Text>;
+  return scans.map(({ id, product, scan, hidden, createdAt }) => (
+    <Column key={id} gap="sm">
+      <ProductRow
+        product={product}
+        score={scan ?? product}
+        detail={timeAgo(createdAt)}
+        onPress={() =>
+          isOwn && scan
+            ? navigation.navigate('ScanResult', { scanId: scan.id })
+            : navigation.navigate('Product', { productId: product.id })
+        }
+      />
+      {hidden && <HiddenLabel />}
+    </Column>
+  ));
+}
