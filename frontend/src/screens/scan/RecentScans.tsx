@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
-import { useMyScans } from '@/api/scans';
+import { memo, useDeferredValue, useState } from 'react';
+import { useMyScans, type ScanView } from '@/api/scans';
 import { Button, Card } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ProductRow } from '@/components/domain/ProductRow';
@@ -9,10 +9,8 @@ import { formatDate } from '@/lib/dates';
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 10;
 
-export function RecentScans() {
+const ScanList = memo(function ScanList({ scans }: { scans: ScanView[] }) {
   const navigation = useNavigation();
-  // Deferred, so that adding a row here never holds up the result that is opening.
-  const scans = useDeferredValue(useMyScans());
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (scans.length === 0) return null;
   return (
@@ -39,4 +37,9 @@ export function RecentScans() {
       <Disclaimer />
     </>
   );
+});
+
+export function RecentScans() {
+  // Deferred, so that adding a row here never holds up the result that is opening.
+  return <ScanList scans={useDeferredValue(useMyScans())} />;
 }

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, Screen } from '@/components/base';
-import { ErrorNotice, OfflineBanner } from '@/components/state';
+import { OfflineBanner } from '@/components/state';
 import { LabelCapture } from '@/screens/camera/LabelCapture';
 import { AllowanceLine } from '@/screens/premium/AllowanceLine';
 import { useScanDraft } from '@/store/scanDraft';
 import { DraftLabelCard } from './DraftLabelCard';
 import { DraftProductCard } from './DraftProductCard';
 import { RecentScans } from './RecentScans';
-import { useSubmitDraft, type DraftErrors } from './useSubmitDraft';
+import { SubmitDraft } from './SubmitDraft';
+import type { DraftErrors } from './useSubmitDraft';
 
 const NO_ERRORS: DraftErrors = {};
 
@@ -21,10 +22,10 @@ export function ScanScreen() {
   const [errors, setErrors] = useState(NO_ERRORS);
   useEffect(() => useScanDraft.subscribe(() => setErrors(NO_ERRORS)), []);
 
-  const { submit, failure } = useSubmitDraft((found) => {
+  const showErrors = (found: DraftErrors) => {
     setErrors(found);
     (found.text ? textRef : found.name ? nameRef : brandRef).current?.focus();
-  });
+  };
 
   return (
     <Screen
@@ -39,12 +40,7 @@ export function ScanScreen() {
           onPress={() => navigation.navigate('ProductSearch')}
         />
       }
-      footer={
-        <>
-          <ErrorNotice error={failure} onRetry={submit} />
-          <Button label="Get Pore Score" onPress={submit} />
-        </>
-      }
+      footer={<SubmitDraft onInvalid={showErrors} />}
     >
       <AllowanceLine />
       <OfflineBanner message="Scoring still works. Your scans are sent when you are back online." />
