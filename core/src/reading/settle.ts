@@ -111,7 +111,11 @@ function areApart(
 
   if (left.ingredient && right.ingredient) {
     if (left.ingredient.id === right.ingredient.id) return false;
-    if (isOpenEnded(left)) return isLostComma(left, right, context);
+    const isFlagAndEnding =
+      hasFlag(left) &&
+      left.words.length + right.words.length === 2 &&
+      /^(?:glycol|alcohol)$/.test(lastKey(right));
+    if (isOpenEnded(left) || isFlagAndEnding) return isLostComma(left, right, context);
     return (
       context.lostCommas > 1 || !isUnlistedPlant(left.ingredient) || PLANT_FORMS.has(lastKey(left))
     );

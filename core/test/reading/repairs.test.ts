@@ -37,6 +37,10 @@ describe('repairs', () => {
     expect(itemOf(text)).toMatchObject({ text, inciName: null }),
   );
 
+  test('a name that lost its start is not split into two others', () => {
+    expect(flagsIn('Aqua, xylene Glycol, Silica')).toEqual([]);
+  });
+
   test('a close call is left unread, with both readings on offer', () => {
     const item = itemOf('Squaline');
     expect(item?.inciName).toBeNull();
