@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useMe } from '@/api/account';
 import { SyncNotice } from '@/components/state/SyncNotice';
+import { RecognitionHost } from '@/device/recognition';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { cameraRoutes } from '@/screens/camera/routes';
 import { LiveUpdates } from '@/screens/feed/LiveUpdates';
@@ -47,6 +48,7 @@ export default function MemberApp() {
       <SyncNotice />
       <PurchaseWatcher />
       <LiveUpdates />
+      <RecognitionHost />
     </>
   );
 }

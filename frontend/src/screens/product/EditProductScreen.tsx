@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { costsScan } from '@porescore/core/allowance';
 import { productChangeSchema, type Product } from '@porescore/core/contract/products';
@@ -20,6 +20,7 @@ import {
   OfflineBanner,
   QueryStates,
 } from '@/components/state';
+import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { isScanLimit, showFailure } from '@/lib/formErrors';
 import { problemWith } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/types';
@@ -57,12 +58,7 @@ function ProductForm({ product, reader }: { product: Product; reader: LabelReade
     textState.isDirty &&
     costsScan(product.paidList, reader.read(typed, choices.value));
 
-  // Leaves only after a render without the guard, which would otherwise ask about saved changes.
-  useEffect(() => {
-    if (!isSuccess) return;
-    toast.success('Product saved');
-    navigation.goBack();
-  }, [isSuccess, navigation]);
+  useLeaveWhen(isSuccess);
 
   const submit = form.handleSubmit((change) => {
     const message = problemWith(reader.read(change.ingredientsRaw, change.choices));
@@ -70,6 +66,7 @@ function ProductForm({ product, reader }: { product: Product; reader: LabelReade
     mutate(
       { ...change, id: product.id, brand: change.brand || null },
       {
+        onSuccess: () => toast.success('Product saved'),
         onError: (error) =>
           isScanLimit(error)
             ? navigation.navigate('Paywall', { reason: 'limit' })
