@@ -8,6 +8,7 @@ import {
   field,
   openAs,
   openTab,
+  PASSWORD,
   scanLabel,
   scoreRing,
   shown,
@@ -21,6 +22,15 @@ async function openWithTable(page: Page, member: TestMember) {
   await openAs(page, member);
   await field(page, 'Ingredient list').fill(CREAM);
   await expect(shown(page, '3 of 3 items recognised')).toBeVisible();
+}
+
+/** Runs in the page. */
+async function storedKeys() {
+  const resultOf = <Result>(request: IDBRequest<Result>) =>
+    new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await resultOf(indexedDB.open('keyval-store'));
+  const bulk = await resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
+  return [...Object.keys(localStorage), ...bulk];
 }
 
 const shelfOnServer = async (member: TestMember) => (await member.get('/shelf')).body.items;
@@ -107,6 +117,35 @@ test('a connection that hangs counts as offline', async ({ page, member }) => {
   await Promise.allSettled(hanging.map((route) => route.abort()));
   await expect.poll(() => shelfOnServer(member), { timeout: 40_000 }).toHaveLength(1);
   await expect(banner).toBeHidden();
+});
+
+test('signing out clears every tab and the storage, and an unsent scan still counts', async ({
+  page,
+  context,
+  member,
+}) => {
+  await shelve(member, ['Cleanser']);
+  await openWithTable(page, member);
+  const other = await context.newPage();
+  await other.goto('/settings');
+  await expect(button(other, 'Sign out')).toBeVisible();
+  await context.setOffline(true);
+  await scanLabel(page, CREAM);
+  await expect(scoreRing(page, 70)).toBeVisible();
+  await button(other, 'Sign out').click();
+  await button(other, 'Sign out anyway').click();
+  await expect(button(page, 'Sign up with email')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(storedKeys))
+    .toEqual([`porescore/v1/abandoned-scans/${member.id}`]);
+
+  await context.setOffline(false);
+  await button(page, 'I already have an account').click();
+  await field(page, 'Email').fill(member.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(shown(page, '9 of 10 free scans left')).toBeVisible();
+  expect((await member.get('/scans')).body.items).toEqual([]);
 });
 
 test.describe('with the service worker', () => {
