@@ -1,4 +1,5 @@
 import type { Ingredient, IngredientTable } from '../ingredients';
+import { isFlagged } from '../score';
 import { extendKey, keyOf, plainNames } from './clean';
 import { addTo, createNearbySearch } from './nearby';
 import { PLANT_FORMS, PLANT_PARTS } from './wordLists';
@@ -49,6 +50,7 @@ export function createLexicon({ ingredients }: IngredientTable) {
   });
 
   const names = new Map<string, Ingredient>();
+  const flaggedKeys: string[] = [];
   const shelves = new Map<string, string[]>();
   const vocabulary = new Map<string, WordUse>();
   const species = new Map<string, Species>();
@@ -75,6 +77,7 @@ export function createLexicon({ ingredients }: IngredientTable) {
     const key = hasDigits ? words.reduce(extendKey, '') : words.join('');
     if (names.has(key)) return;
     names.set(key, owner);
+    if (isFlagged(owner)) flaggedKeys.push(key);
     addTo(shelves, key.slice(0, SHELF_LETTERS), key);
     for (let place = 0; place < words.length; place++) {
       const word = words[place] ?? '';
@@ -115,6 +118,8 @@ export function createLexicon({ ingredients }: IngredientTable) {
     water: names.get('water') ?? names.get('aqua'),
     startsName,
     namesNear: createNearbySearch(names.keys()),
+    flaggedKeys,
+    flaggedNear: createNearbySearch(flaggedKeys),
     wordsNear: createNearbySearch(vocabulary.keys()),
     find: (plainName: string) => names.get(keyOf(plainName)),
   };

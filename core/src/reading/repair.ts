@@ -11,6 +11,8 @@ import type { NamedIngredient } from './types';
 
 const MOST_SUGGESTIONS = 4;
 const LONGEST_NAME_WORDS = 24;
+const SHORTEST_CLIPPED_NAME = 11;
+const LONGEST_SHORT_NAME = 12;
 
 /** With the letter of a grade such as PEG-180M. */
 const digitsOf = (key: string) => key.match(/\d+(?:[a-z]$)?/g)?.join(' ');
@@ -76,25 +78,39 @@ function findFlagsWithin({ words }: Segment, lexicon: Lexicon): NamedIngredient[
   return flags.filter(isFlagged);
 }
 
+/** Too far to repair, but worth a warning: a flagged name that is clipped or badly misspelt. */
+function findFlagsAlike(key: string, { names, flaggedKeys, flaggedNear }: Lexicon): Ingredient[] {
+  if (key.length < SHORTEST_CLIPPED_NAME) return [];
+  const clipped = flaggedKeys.filter((flagged) => flagged.startsWith(key));
+  const misspelt = flaggedNear(key, Math.min(4, Math.floor(key.length / 3.5))).map(
+    (near) => near.key,
+  );
+  return [...clipped, ...misspelt].flatMap((flagged) => names.get(flagged) ?? []);
+}
+
 function review(item: Segment, lexicon: Lexicon): Segment {
   const key = keyOfWords(item.words);
   const rivals = findRivals(key, lexicon);
   const whole = item.ingredient ? null : repairWhole(item.words, key, rivals, lexicon);
   const repair = item.ingredient ?? whole?.ingredient ?? null;
   const edits = whole?.edits ?? item.edits;
+  // A short name becomes a flag only by a clear lead: "Latric Acid" may be lactic, not lauric.
+  const lead =
+    repair && isFlagged(repair) && edits >= 1 && key.length <= LONGEST_SHORT_NAME ? 1 : 0;
   const isCloseCall =
     repair !== null &&
     !isUnlistedPlant(repair) &&
     rivals.some(
       (rival) =>
         rival.ingredient.id !== repair.id &&
-        rival.edits <= edits &&
+        rival.edits <= edits + lead &&
         digitsOf(rival.key) === digitsOf(key),
     );
 
   const offers = [
     ...(repair ? [repair] : findFlagsWithin(item, lexicon)),
     ...rivals.map((rival) => rival.ingredient),
+    ...(repair || rivals.length > 0 ? [] : findFlagsAlike(key, lexicon)),
   ];
   const suggestions = offers.filter(
     (offer, index) => offers.findIndex(({ id }) => id === offer.id) === index,

@@ -115,7 +115,9 @@ function areApart(
       hasFlag(left) &&
       left.words.length + right.words.length === 2 &&
       /^(?:glycol|alcohol)$/.test(lastKey(right));
-    if (isOpenEnded(left) || isFlagAndEnding) return isLostComma(left, right, context);
+    const isCopolymerPart = right.edits > 0 && lastKey(right).endsWith('polymer');
+    if (isOpenEnded(left) || isFlagAndEnding || isCopolymerPart)
+      return isLostComma(left, right, context);
     return (
       context.lostCommas > 1 || !isUnlistedPlant(left.ingredient) || PLANT_FORMS.has(lastKey(left))
     );

@@ -41,6 +41,22 @@ describe('repairs', () => {
     expect(flagsIn('Aqua, xylene Glycol, Silica')).toEqual([]);
   });
 
+  test('a short name is not repaired into a flag while another is nearly as close', () => {
+    const item = itemOf('Latric Acid');
+    expect(item?.inciName).toBeNull();
+    expect(item?.suggestions.map(({ inciName }) => inciName)).toEqual(
+      expect.arrayContaining(['Lauric Acid', 'Lactic Acid']),
+    );
+  });
+
+  test.each(['Isopropyl Myri', 'Isoprl Myrstate'])(
+    '%s is too far to repair, but its flag is offered',
+    (text) => {
+      expect(itemOf(text)?.inciName).toBeNull();
+      expect(itemOf(text)?.suggestions.map(({ id }) => id)).toContain('isopropyl-myristate');
+    },
+  );
+
   test('a close call is left unread, with both readings on offer', () => {
     const item = itemOf('Squaline');
     expect(item?.inciName).toBeNull();
