@@ -219,3 +219,21 @@ test('no note is in the web build or in a free member’s replies', async ({
   const everything = received.join('\n');
   expect(passages.filter((passage) => everything.includes(passage))).toEqual([]);
 });
+
+test('Settings shows the renewal date, a payment problem and the end', async ({ page, member }) => {
+  const date = String.raw`\d+ \w+ \d{4}`;
+  for (const [state, text] of [
+    ['active', `Yearly plan. Renews on ${date}`],
+    ['cancelled', `Yearly plan. Ends on ${date}`],
+    ['grace', 'There is a problem with your payment'],
+    ['expired', `Premium ended on ${date}`],
+  ] as const) {
+    await sendTestReceipt(member, `local:yearly:${state}`);
+    await openAs(page, member, '/settings');
+    await expect(shown(page, new RegExp(text))).toBeVisible();
+  }
+  await button(page, /^Get or restore Premium/).click();
+  const opened = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: 'Terms', exact: true }).click();
+  await expect((await opened).getByRole('heading', { name: 'Terms of use' })).toBeVisible();
+});

@@ -54,7 +54,8 @@ export const deleteAccount: Page = {
     <h2>What stays</h2>
     <p>
       Products that you named stay for other members, with no link to you. Backups of the server
-      hold your data until they are replaced. The store keeps its own record of your payments.
+      hold your data until they are replaced. The store keeps its own record of your payments. An
+      Apple sign-in token is kept, apart from your account, while we ask Apple to revoke it.
     </p>
   `,
 };
