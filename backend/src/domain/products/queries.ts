@@ -1,6 +1,6 @@
 import { recognisedIds } from '@porescore/core/allowance';
 import type { NewProduct } from '@porescore/core/contract/products';
-import { productKey, searchWords } from '@porescore/core/products';
+import { productKey } from '@porescore/core/products';
 import { and, eq, exists, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../platform/context';
@@ -11,22 +11,18 @@ import type { User } from '../accounts/tables';
 import type { ScoredLabel } from '../labels/scoring';
 import { scans } from '../scans/tables';
 import { shelfItems } from '../shelf/tables';
+import { searchColumns } from './search-terms';
 import { products, type ProductRow } from './tables';
 
-/** The index holds words of limited length, and nobody types more to find one. */
-const LONGEST_SEARCH_WORD = 40;
-
-export function indexedWords(text: string): string[] {
-  return searchWords(text).map((word) => [...word].slice(0, LONGEST_SEARCH_WORD).join(''));
-}
+const UNSEARCHABLE = { brandFirst: null, nameFirst: null, wordStarts: null };
 
 export function nameColumns(brand: string | null | undefined, name: string | null | undefined) {
-  if (!name) return { brand: brand || null, name: null, key: null, searchWords: null };
+  if (!name) return { brand: brand || null, name: null, key: null, ...UNSEARCHABLE };
   return {
     brand: brand || null,
     name,
     key: sha256(productKey(brand, name)),
-    searchWords: indexedWords(`${brand ?? ''} ${name}`),
+    ...searchColumns(brand ?? '', name),
   };
 }
 

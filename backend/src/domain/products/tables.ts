@@ -1,7 +1,6 @@
 import type { LabelItem } from '@porescore/core/contract/labels';
 import { CATEGORIES } from '@porescore/core/contract/products';
 import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { sql } from 'drizzle-orm';
 import { instant } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
 import { labelColumns } from '../labels/columns';
@@ -12,12 +11,15 @@ export const products = pgTable(
   'products',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Null for a product that is private to its creator, like `key` and `searchWords`. */
+    /** Null for a product that is private to its creator, like `key` and the search columns. */
     name: text(),
     brand: text(),
     /** A hash of the folded brand and name. */
     key: text().unique(UNIQUE_PRODUCT),
-    searchWords: text().array(),
+    /** For search: the folded brand and name in each order, and every start of their words. */
+    brandFirst: text(),
+    nameFirst: text(),
+    wordStarts: text().array(),
     category: text({ enum: CATEGORIES }).notNull(),
     ...labelColumns(),
     ingredients: json().$type<LabelItem[]>().notNull(),
@@ -29,7 +31,9 @@ export const products = pgTable(
   (table) => [
     index().on(table.createdBy),
     index().on(table.scoredWith),
-    index('products_search_index').using('gin', sql`array_to_tsvector(${table.searchWords})`),
+    index().on(table.brandFirst.op('text_pattern_ops')),
+    index().on(table.nameFirst.op('text_pattern_ops')),
+    index().using('gin', table.wordStarts).with({ fastupdate: false }),
   ],
 );
 
