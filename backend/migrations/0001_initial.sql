@@ -87,7 +87,9 @@ CREATE TABLE "products" (
 	"name" text,
 	"brand" text,
 	"key" text,
-	"search_words" text[],
+	"brand_first" text,
+	"name_first" text,
+	"word_starts" text[],
 	"category" text NOT NULL,
 	"ingredients_raw" text NOT NULL,
 	"choices" jsonb NOT NULL,
@@ -304,7 +306,9 @@ CREATE INDEX "posts_feed_index" ON "posts" USING btree ("user_id","created_at","
 CREATE INDEX "posts_product_id_index" ON "posts" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "products_created_by_index" ON "products" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "products_scored_with_index" ON "products" USING btree ("scored_with");--> statement-breakpoint
-CREATE INDEX "products_search_index" ON "products" USING gin (array_to_tsvector("search_words"));--> statement-breakpoint
+CREATE INDEX "products_brand_first_index" ON "products" USING btree ("brand_first" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "products_name_first_index" ON "products" USING btree ("name_first" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "products_word_starts_index" ON "products" USING gin ("word_starts") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reviews_product_id_created_at_id_index" ON "reviews" USING btree ("product_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scan_charges_user_id_created_at_index" ON "scan_charges" USING btree ("user_id","created_at");--> statement-breakpoint
