@@ -11,13 +11,16 @@ interface LabelInputProps {
   choices: Choices;
   error?: string;
   hideLabel?: boolean;
+  /** Off where the camera's card already says what a photo missed. */
+  warnsOfCutOff?: boolean;
   onChangeText: (text: string) => void;
   onChooseList: (list: number) => void;
   ref?: Ref<TextInput>;
 }
 
 /** The box for an ingredient list, which says how much of it is recognised as it is typed. */
-export function LabelInput({ text, choices, error, onChooseList, ...field }: LabelInputProps) {
+export function LabelInput(props: LabelInputProps) {
+  const { text, choices, error, warnsOfCutOff = true, onChooseList, ...field } = props;
   const reader = useLabelReader();
   const typed = useDeferredValue(text);
   const reading = useMemo(() => reader?.read(typed, choices), [reader, typed, choices]);
@@ -46,7 +49,7 @@ export function LabelInput({ text, choices, error, onChooseList, ...field }: Lab
         style={{ height: 148 }}
         {...field}
       />
-      {reading?.band && (cutOff?.atStart || cutOff?.atEnd) && (
+      {warnsOfCutOff && reading?.band && (cutOff?.atStart || cutOff?.atEnd) && (
         <Notice
           tone="caution"
           message={`The list looks cut off at the ${cutOff.atStart ? 'start' : 'end'}. A partial list can score higher than the whole one.`}

@@ -3,6 +3,7 @@ import { useMemo, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, Card, ConfirmDialog, toast } from '@/components/base';
 import { LabelInput } from '@/components/domain/LabelInput';
+import { usePhotoSession } from '@/screens/camera/session';
 import { clearDraft, setDraftText, useScanDraft } from '@/store/scanDraft';
 
 async function paste() {
@@ -15,6 +16,7 @@ export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: 
   const text = useScanDraft((draft) => draft.text);
   const list = useScanDraft((draft) => draft.list);
   const choices = useMemo(() => ({ list }), [list]);
+  const { missing } = usePhotoSession();
   const [isClearing, setIsClearing] = useState(false);
 
   const action = text ? (
@@ -37,6 +39,7 @@ export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: 
         text={text}
         choices={choices}
         error={error}
+        warnsOfCutOff={missing.length === 0}
         onChangeText={setDraftText}
         onChooseList={(chosen) => useScanDraft.setState({ list: chosen })}
       />
