@@ -1,3 +1,4 @@
+import type { WebSocketRoute } from '@playwright/test';
 import { DISCLAIMER } from '@porescore/core/wording';
 import { button, expect, expectAccessible, field, openAs, scoreRing, shown, test } from './support';
 import { addProduct, card, dialog, press, socketAccepted } from './support/community';
@@ -63,9 +64,18 @@ test('a share reaches a follower’s open feed live, once, and can be deleted', 
   await expect(shown(page, `@${ana.handle} now follows you`)).toBeVisible();
 
   const anas = await secondPhone(ana, '/api/v1/health');
-  const anasSocket = socketAccepted(anas);
+  const links: WebSocketRoute[] = [];
+  await anas.routeWebSocket(/socket\.io/, (link) => {
+    links.push(link);
+    link.connectToServer();
+  });
+  const firstSocket = socketAccepted(anas);
   await anas.goto('/feed');
-  await anasSocket;
+  await firstSocket;
+  // The post has to come over the connection that replaces a dropped one.
+  const secondSocket = socketAccepted(anas);
+  await links[0]!.close();
+  await secondSocket;
   await expect(shown(anas, 'Follow people to see their finds')).toBeVisible();
 
   await button(page, 'Share').click();

@@ -108,7 +108,7 @@ test('profile setup takes an avatar and concerns, and matches contacts by hash',
 
   await button(page, 'Match my contacts').click();
   await expect(
-    shown(page, /skipped\. You can still find friends by searching for their handle/),
+    shown(page, /^You can still find friends by searching for their handle/),
   ).toBeVisible();
   const request = page.waitForRequest('**/contacts/match');
   await button(page, 'Match my contacts').click();

@@ -41,7 +41,7 @@ async function findMatches(): Promise<Person[]> {
   return [...found.values()];
 }
 
-/** `refetch` asks for permission. Where that is already given, it runs by itself once a day. */
+/** `refetch` asks for permission. After a first match, an `automatic` one is renewed daily. */
 export function useContactMatches({ automatic }: { automatic: boolean }) {
   const permission = useQuery({
     queryKey: ['contacts-permission'],
@@ -52,7 +52,8 @@ export function useContactMatches({ automatic }: { automatic: boolean }) {
   return useQuery({
     queryKey: peopleKey('contacts'),
     queryFn: findMatches,
-    enabled: automatic && permission.data === true,
+    // The permission is the phone's, so it does not show that this member has agreed.
+    enabled: ({ state }) => automatic && permission.data === true && state.data !== undefined,
     staleTime: MATCHES_FRESH_MS,
   });
 }

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useReport } from '@/api/community/reports';
 import { useIsOnline } from '@/api/online';
 import { Button, FormField, toast } from '@/components/base';
-import { FormFailure, OfflineBanner } from '@/components/state';
 import { DraftSheet } from '@/components/state/DraftSheet';
+import { SendNotice } from '@/components/state/SendNotice';
 import { showFailure } from '@/lib/formErrors';
 import { TARGET_NAMES } from './wording';
 
@@ -52,8 +52,11 @@ export function ReportSheet({ initialReason = '', onClose, ...target }: ReportSh
         label="What is wrong?"
         hint="Only moderators read this, and they are not told who sent it."
       />
-      <OfflineBanner message="Reporting needs a connection." />
-      {isOnline && <FormFailure control={form.control} onRetry={submit} />}
+      <SendNotice
+        control={form.control}
+        onRetry={submit}
+        offlineMessage="Reporting needs a connection."
+      />
     </DraftSheet>
   );
 }

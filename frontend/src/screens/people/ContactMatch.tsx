@@ -1,9 +1,10 @@
 import type { Person } from '@porescore/core/contract/people';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { ContactsRefused } from '@/api/community/contacts';
 import { useIsOnline } from '@/api/online';
 import { Button, Notice, Text } from '@/components/base';
-import { ErrorNotice } from '@/components/state';
+import { ErrorNotice, PermissionNotice } from '@/components/state';
 import { addressBook } from '@/device/contacts';
 
 export const NO_MATCHES = 'None of your contacts has chosen to be found here yet.';
@@ -22,7 +23,7 @@ export function ContactMatch({ matches }: { matches: UseQueryResult<Person[]> })
         which does not keep them. Names stay on your phone.
       </Text>
       {matches.error instanceof ContactsRefused ? (
-        <Notice message={`Your contacts were not shared, so this is skipped. ${HANDLE_SEARCH}`} />
+        <Refused />
       ) : (
         <ErrorNotice error={matches.error} />
       )}
@@ -37,4 +38,11 @@ export function ContactMatch({ matches }: { matches: UseQueryResult<Person[]> })
       />
     </>
   );
+}
+
+function Refused() {
+  const words = { title: 'Contact match skipped', message: HANDLE_SEARCH };
+  // A browser's picker asks every time, so it has no setting to change.
+  if (Platform.OS === 'web') return <Notice icon="people-outline" {...words} />;
+  return <PermissionNotice icon="people-outline" {...words} />;
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useIsOnline } from '@/api/online';
 import { Button, Screen, toast } from '@/components/base';
-import { DiscardGuard, FormFailure, OfflineBanner } from '@/components/state';
+import { DiscardGuard } from '@/components/state';
+import { SendNotice } from '@/components/state/SendNotice';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { updateMember } from '@/store/session';
 import { ProfileFields } from './ProfileFields';
@@ -21,12 +22,15 @@ export function EditProfileScreen() {
       title="Edit profile"
       footer={
         <>
-          <FormFailure control={form.control} onRetry={submit} />
+          <SendNotice
+            control={form.control}
+            onRetry={submit}
+            offlineMessage="Saving your profile needs a connection."
+          />
           <Button label="Save" busy={isSaving} disabled={!isOnline} onPress={submit} />
         </>
       }
     >
-      <OfflineBanner message="Saving your profile needs a connection." />
       <ProfileFields form={form} />
       <DiscardGuard active={form.formState.isDirty && !isSaved} />
     </Screen>

@@ -1,5 +1,5 @@
 import type { Member } from '@porescore/core/contract/members';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import type { useProfile } from '@/api/community/people';
 import { useMemberPosts } from '@/api/community/posts';
 import { useIsOnline } from '@/api/online';
@@ -8,7 +8,7 @@ import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ErrorNotice, OfflineBanner } from '@/components/state';
 import { PagedList } from '@/components/state/PagedList';
 import { renderPost } from '@/screens/feed/PostCard';
-import { usePalette } from '@/theme';
+import { SchemeContext, usePalette } from '@/theme';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileSections } from './ProfileSections';
 
@@ -23,6 +23,8 @@ interface ProfileLayoutProps {
 export function ProfileLayout({ member, profile, actions, children }: ProfileLayoutProps) {
   const posts = useMemberPosts(member.id);
   const { selected, page } = usePalette();
+  // In the dark scheme this gradient would pass through the cards' own colour.
+  const backdrop = useContext(SchemeContext) === 'light' ? ([selected, page] as const) : undefined;
   const isOnline = useIsOnline();
 
   function retry() {
@@ -31,7 +33,7 @@ export function ProfileLayout({ member, profile, actions, children }: ProfileLay
   }
 
   return (
-    <Screen title="Profile" scroll={false} backdrop={[selected, page]} actions={actions}>
+    <Screen title="Profile" scroll={false} backdrop={backdrop} actions={actions}>
       <PagedList
         pages={{ ...posts, retry }}
         renderItem={renderPost}

@@ -23,7 +23,8 @@ import {
   toast,
 } from '@/components/base';
 import { HiddenLabel } from '@/components/domain/HiddenLabel';
-import { DiscardGuard, FormFailure, OfflineBanner } from '@/components/state';
+import { DiscardGuard } from '@/components/state';
+import { SendNotice } from '@/components/state/SendNotice';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { CATEGORY_LOOKS, productTitle } from '@/lib/appearance';
 import { showFailure } from '@/lib/formErrors';
@@ -68,11 +69,11 @@ export function ReviewForm({ product, existing }: ReviewFormProps) {
       title={existing ? 'Edit your review' : 'Write a review'}
       footer={
         <>
-          {form.formState.errors.root ? (
-            <FormFailure control={control} onRetry={submit} />
-          ) : (
-            <OfflineBanner message="Your draft stays here. Posting needs a connection." />
-          )}
+          <SendNotice
+            control={control}
+            onRetry={submit}
+            offlineMessage="Your draft stays here. Posting needs a connection."
+          />
           <Button
             label={existing ? 'Save changes' : 'Post review'}
             busy={save.isPending}

@@ -8,8 +8,8 @@ import { useShareProduct } from '@/api/community/posts';
 import { useIsOnline } from '@/api/online';
 import { Button, FormField, Notice, toast } from '@/components/base';
 import type { ProductActionProps } from '@/components/domain/productActions';
-import { FormFailure, OfflineBanner } from '@/components/state';
 import { DraftSheet } from '@/components/state/DraftSheet';
+import { SendNotice } from '@/components/state/SendNotice';
 import { shareOutside } from '@/device/sharing';
 import { productTitle } from '@/lib/appearance';
 import { showFailure } from '@/lib/formErrors';
@@ -84,8 +84,11 @@ export function ShareSheet({ product, score, onClose }: ShareSheetProps) {
         }
         style={{ minHeight: 76 }}
       />
-      <OfflineBanner message="Posting needs a connection." />
-      {isOnline && <FormFailure control={form.control} onRetry={submit} />}
+      <SendNotice
+        control={form.control}
+        onRetry={submit}
+        offlineMessage="Posting needs a connection."
+      />
     </DraftSheet>
   );
 }

@@ -53,7 +53,7 @@ export function WorkedInput({ value, onChange, error }: InputProps<Review['worke
           key={answer}
           label={ANSWER_NAMES[answer]}
           selected={answer === value}
-          style={{ flexGrow: 1, flexBasis: 96, paddingHorizontal: spacing.sm }}
+          style={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
           onPress={() => onChange(answer)}
         />
       ))}
