@@ -2,7 +2,17 @@ import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createClient } from '../backend/test/support/client';
 import { CREAM, scanOf } from '../backend/test/support/labels';
-import { button, expect, expectAccessible, field, openAs, PASSWORD, shown, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openAs,
+  openTab,
+  PASSWORD,
+  shown,
+  test,
+} from './support';
 import {
   addProduct,
   chooseFiles,
@@ -57,6 +67,7 @@ test('a blocked member is out of sight until they are unblocked', async ({
   await button(page, 'Block').click();
   await press(dialog(page), 'Block member');
   await expect(shown(page, `@${other.handle} is blocked`)).toBeVisible();
+  await expect(page).toHaveURL(/\/scan$/);
   await page.goto(`/people/${other.id}`);
   await expect(shown(page, 'This profile is not available')).toBeVisible();
 
@@ -134,7 +145,7 @@ test('profile setup takes an avatar and concerns, and matches contacts by hash',
   await expectAccessible(page);
   await button(page, 'Done').click();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expectPictures(page.locator('body'), [300]);
   await button(page, 'Edit profile').click();
   await expect(page.getByRole('checkbox', { name: 'Blackheads' })).toBeChecked();

@@ -1,5 +1,15 @@
 import { CREAM } from '../backend/test/support/labels';
-import { button, expect, expectAccessible, field, openAs, scanLabel, shown, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openAs,
+  openTab,
+  scanLabel,
+  shown,
+  test,
+} from './support';
 import {
   addProduct,
   card,
@@ -99,7 +109,9 @@ test('a failed upload keeps the draft, and Retry sends only what is missing', as
   await expect(shown(page, 'Review posted')).toBeVisible();
   expect(uploads).toBe(3);
 
-  await page.goto('/profile');
+  await expect(button(page, 'Write review')).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Profile');
   await expectPictures(card(page, 'Three weeks in.'), [1600, 320]);
   await button(page, 'Photo 1 of 2').click();
   await expectPictures(dialog(page), [1600]);
