@@ -11,32 +11,39 @@ import { describePost, selectPosts, withIds } from './views';
 
 const RECENT_SCANS = 5;
 
-const postsOfMember = prepared('posts_of_member', (db) =>
-  selectPosts(
-    db,
-    sql`select id from unnest(${sql.placeholder('types')}::text[]) wanted (type),
-      lateral (select id, created_at from ${posts}
-        where user_id = ${sql.placeholder('userId')} and type = wanted.type
-        and ${newestBefore(posts, BATCH)}) newest
-      order by created_at desc, id desc limit ${BATCH}`,
-    seesPost(VIEWER),
-  ),
-);
-
-function readBatches({ db, member }: Viewer, userId: string, types: Post['type'][]) {
-  return (position: object) =>
-    postsOfMember(db).execute({ ...viewerArguments(member), ...position, userId, types });
+/** The types are written into the query, or PostgreSQL would plan it afresh each time. */
+function postsOfMember(types: Post['type'][]) {
+  const newestOfEach = types.map(
+    (type) => sql`(select id, created_at from ${posts}
+      where user_id = ${sql.placeholder('userId')} and type = '${sql.raw(type)}'
+        and ${newestBefore(posts, BATCH)})`,
+  );
+  const chosen = sql`select id from (${sql.join(newestOfEach, sql` union all `)}) newest
+    order by created_at desc, id desc limit ${BATCH}`;
+  const batch = prepared(`posts_of_member_${types.join('_')}`, (db) =>
+    selectPosts(db, chosen, seesPost(VIEWER)),
+  );
+  return async (viewer: Viewer, userId: string, cursor?: string, wanted?: number) => {
+    const given = { ...viewerArguments(viewer.member), userId };
+    const rows = await collectVisible(
+      (position) => batch(viewer.db).execute({ ...given, ...position }),
+      cursor,
+      wanted,
+    );
+    return rows.map((row) => describePost(viewer, row));
+  };
 }
+
+const readReviewsAndShares = postsOfMember(['review', 'share']);
+const readScans = postsOfMember(['scan']);
 
 export async function listPostsOf(viewer: Viewer, userId: string, cursor: string | undefined) {
   await requireVisibleMember(viewer, userId);
-  const rows = await collectVisible(readBatches(viewer, userId, ['review', 'share']), cursor);
-  return toPage(rows.map((row) => describePost(viewer, row)));
+  return toPage(await readReviewsAndShares(viewer, userId, cursor));
 }
 
-export async function listRecentScans(viewer: Viewer, userId: string): Promise<Post[]> {
-  const rows = await collectVisible(readBatches(viewer, userId, ['scan']), undefined, RECENT_SCANS);
-  return rows.map((row) => describePost(viewer, row));
+export function listRecentScans(viewer: Viewer, userId: string): Promise<Post[]> {
+  return readScans(viewer, userId, undefined, RECENT_SCANS);
 }
 
 export async function requirePost(viewer: Viewer, id: string): Promise<Post> {

@@ -44,10 +44,11 @@ const blockedRatings = sql`(
 // A block ends a follow, so only hidden members are left to take out.
 const followedUsers = sql<number>`(
   select count(*)::int from ${follows}, lateral (
-    select from ${shelfItems} join ${users} on ${users.id} = ${shelfItems.userId}
-    where user_id = followee_id and product_id = ${productId}
-      and status <> 'stopped' and not ${users.hidden} limit 1) shelved
-  where follower_id = ${VIEWER.id})`;
+    select user_id from ${shelfItems}
+    where user_id = followee_id and product_id = ${productId} and status <> 'stopped' limit 1
+  ) shelved
+  where follower_id = ${VIEWER.id}
+    and not (select hidden from ${users} where id = shelved.user_id))`;
 
 const communityFigures = prepared('product_community', (db) =>
   db
