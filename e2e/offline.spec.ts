@@ -16,21 +16,13 @@ import {
   type TestMember,
 } from './support';
 import { expectSteps, shelfItems, shelve, stepsOnServer } from './support/shelf';
+import { storedKeys } from './support/storage';
 
 /** The web app fetches its ingredient table as it starts; a phone has it from the first. */
 async function openWithTable(page: Page, member: TestMember) {
   await openAs(page, member);
   await field(page, 'Ingredient list').fill(CREAM);
   await expect(shown(page, '3 of 3 items recognised')).toBeVisible();
-}
-
-/** Runs in the page. */
-async function storedKeys() {
-  const resultOf = <Result>(request: IDBRequest<Result>) =>
-    new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
-  const database = await resultOf(indexedDB.open('keyval-store'));
-  const bulk = await resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
-  return [...Object.keys(localStorage), ...bulk];
 }
 
 const shelfOnServer = async (member: TestMember) => (await member.get('/shelf')).body.items;

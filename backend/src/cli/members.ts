@@ -7,7 +7,7 @@ import type { Db } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import { withDatabase } from './with-database';
 
-export async function requireMember(db: Db, email: string): Promise<User> {
+async function requireMember(db: Db, email: string): Promise<User> {
   const user = await findUserByEmail(db, email.trim().toLowerCase());
   if (!user) throw new OperatorError(`No member has the email ${email}.`);
   return user;

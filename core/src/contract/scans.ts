@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery } from './common';
-import { choicesSchema, labelSchema, readingSchema, scoreSchema } from './labels';
-import { newProductSchema, productSchema, productSummarySchema } from './products';
+import { choicesSchema, labelSchema, readingSchema } from './labels';
+import { newProductSchema, productSchema } from './products';
 import { defineRoute } from './route';
 
 export const scanAllowanceSchema = z.object({
@@ -15,13 +15,6 @@ export const scanAllowanceSchema = z.object({
 export type ScanAllowance = z.infer<typeof scanAllowanceSchema>;
 
 /** The score is that of the scanned label, which may differ from the product's. */
-export const scanSummarySchema = scoreSchema.extend({
-  id: idSchema,
-  createdAt: instantSchema,
-  product: productSummarySchema,
-});
-export type ScanSummary = z.infer<typeof scanSummarySchema>;
-
 export const scanSchema = labelSchema.extend({
   id: idSchema,
   productId: idSchema,

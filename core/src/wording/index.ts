@@ -13,7 +13,7 @@ export const NOT_ENOUGH_DATA = 'Not enough data';
 export const BAND_NAMES: Record<Band, string> = {
   clear: 'Clear',
   caution: 'Caution',
-  high: 'High',
+  high: 'High concern',
 };
 
 export const NO_SCORE_MESSAGES: Record<NoScoreReason, string> = {

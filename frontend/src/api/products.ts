@@ -59,7 +59,7 @@ export function useProductSearch(text: string) {
 }
 
 /** The id that a product has now: the server's once it is sent, a shared record's once merged. */
-export function useCurrentProductId(anyId: string): string {
+function useCurrentProductId(anyId: string): string {
   return useSyncView(({ records }) => currentId(records, anyId));
 }
 
