@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo loads a plugin as CommonJS.
 const { withGradleProperties } = require('expo/config-plugins');
 
 const KEY = 'AsyncStorage_db_size_in_MB';

@@ -9,7 +9,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, themedStyles, type Gradient } from '@/theme';
+import { sizes, spacing, themedStyles, type Gradient } from '@/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -93,7 +93,7 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
   header: {
-    minHeight: 60,
+    minHeight: sizes.header,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,

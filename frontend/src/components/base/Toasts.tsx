@@ -1,13 +1,17 @@
 import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
-import { radii, SchemeContext, textStyles, usePalette } from '@/theme';
+import { radii, SchemeContext, sizes, textStyles, usePalette } from '@/theme';
 import { Icon } from './Icon';
 
 export function Toasts() {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       theme={useContext(SchemeContext)}
+      // Below the header, which leaves Back within reach.
+      offset={insets.top + sizes.header}
       icons={{
         success: <Icon name="checkmark-circle" color="clear" />,
         error: <Icon name="alert-circle" color="high" />,

@@ -12,18 +12,12 @@ import { useScanAllowance } from '@/api/scans';
 import { Button, Card, FormField, Notice, Screen, toast } from '@/components/base';
 import { CategorySegments } from '@/components/domain/CategorySegments';
 import { LabelInput } from '@/components/domain/LabelInput';
-import {
-  DiscardGuard,
-  EmptyState,
-  FormFailure,
-  LoadingState,
-  OfflineBanner,
-  QueryStates,
-} from '@/components/state';
+import { DiscardGuard, EmptyState, FormFailure, OfflineBanner } from '@/components/state';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { isScanLimit, showFailure } from '@/lib/formErrors';
 import { problemWith } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/types';
+import { PendingLabel } from './PendingLabel';
 
 const TITLE = 'Edit product';
 const resolver = zodResolver(productChangeSchema.omit({ fromScanId: true }).required());
@@ -110,22 +104,15 @@ function ProductForm({ product, reader }: { product: Product; reader: LabelReade
 export function EditProductScreen({ route }: ScreenProps<'EditProduct'>) {
   const query = useProduct(route.params.productId);
   const reader = useLabelReader();
-  if (query.data?.canEdit && reader) return <ProductForm product={query.data} reader={reader} />;
+  if (!query.data || !reader) return <PendingLabel title={TITLE} query={query} />;
+  if (query.data.canEdit) return <ProductForm product={query.data} reader={reader} />;
   return (
     <Screen title={TITLE}>
-      <QueryStates query={query}>
-        {({ canEdit }) =>
-          canEdit ? (
-            <LoadingState />
-          ) : (
-            <EmptyState
-              icon="lock-closed-outline"
-              title="You cannot edit this product"
-              message="Only the member who added it, or a moderator, can. If it is wrong, report it from its page."
-            />
-          )
-        }
-      </QueryStates>
+      <EmptyState
+        icon="lock-closed-outline"
+        title="You cannot edit this product"
+        message="Only the member who added it, or a moderator, can. If it is wrong, report it from its page."
+      />
     </Screen>
   );
 }

@@ -13,14 +13,15 @@ export interface Place {
   position: number | null;
 }
 
-interface RowActions {
+interface ListOptions {
+  firstRows?: number;
   canFix: boolean;
   onOpen: (place: Place) => void;
 }
 
-function ListCard(props: RowActions & { title: string; note?: string; places: Place[] }) {
-  const { title, note, places, canFix, onOpen } = props;
-  const [shown, setShown] = useState(ROWS_AT_ONCE);
+function ListCard(props: ListOptions & { title: string; note?: string; places: Place[] }) {
+  const { title, note, places, firstRows = ROWS_AT_ONCE, canFix, onOpen } = props;
+  const [shown, setShown] = useState(firstRows);
   if (places.length === 0) return null;
   return (
     <Card
@@ -44,7 +45,7 @@ function ListCard(props: RowActions & { title: string; note?: string; places: Pl
         <Button
           compact
           variant="soft"
-          label="Show more"
+          label={`Show ${Math.min(places.length - shown, ROWS_AT_ONCE)} more`}
           onPress={() => setShown(shown + ROWS_AT_ONCE)}
         />
       )}
@@ -53,21 +54,21 @@ function ListCard(props: RowActions & { title: string; note?: string; places: Pl
 }
 
 export const IngredientLists = memo(function IngredientLists(
-  props: RowActions & { reading: LabelResult },
+  props: ListOptions & { reading: LabelResult },
 ) {
-  const { reading, ...actions } = props;
+  const { reading, ...options } = props;
   const places = reading.ingredients.map((item, index) => ({ item, position: index + 1 }));
   return (
     <>
       <ListCard
-        {...actions}
+        {...options}
         title="Not assessed"
-        note={`These were not recognised, so they cost no points.${actions.canFix ? ' Tap one to fix it.' : ''}`}
+        note={`These were not recognised, so they cost no points.${options.canFix ? ' Tap one to fix it.' : ''}`}
         places={places.filter(({ item }) => isUnread(item))}
       />
-      <ListCard {...actions} title="All ingredients" places={places} />
+      <ListCard {...options} title="All ingredients" places={places} />
       <ListCard
-        {...actions}
+        {...options}
         title="May contain"
         note="These vary by shade, so they do not count in the score."
         places={reading.mayContain.map((item) => ({ item, position: null }))}

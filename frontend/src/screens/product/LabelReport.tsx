@@ -26,6 +26,8 @@ interface LabelReportProps {
   reader: LabelReader;
   scanId?: string;
   waiting?: boolean;
+  /** How much of a list shows before “Show more”. */
+  firstRows?: number;
   /** Absent where the member may not correct this label. */
   saver?: ChoiceSaver;
   actions?: ReactNode;
@@ -65,7 +67,12 @@ export function LabelReport(props: LabelReportProps) {
           {corrections && <ListChooser reading={reading} onChoose={corrections.chooseList} />}
           <Deductions reading={reading} onOpen={setOpened} />
           <CommunityActions {...actionProps} />
-          <IngredientLists reading={reading} canFix={!!corrections} onOpen={setOpened} />
+          <IngredientLists
+            reading={reading}
+            firstRows={props.firstRows}
+            canFix={!!corrections}
+            onOpen={setOpened}
+          />
           {props.children}
           <Card style={{ paddingVertical: spacing.xs }}>
             <MenuRow

@@ -22,8 +22,8 @@ export function MethodScreen() {
     <Screen title="How the score works">
       <Card title="The sum">
         <Text>
-          Every list starts at 100. Ingredients are rated from 0 to 5 for how much they clogged
-          pores when tested alone, and one rated {lowestFlaggedRating} or more is flagged.
+          Every list starts at 100. Published tests and lists rate ingredients from 0 to 5 for how
+          readily they may clog pores. One rated {lowestFlaggedRating} or more is flagged.
         </Text>
         <Text>
           Labels put the largest amounts first. So a flag costs its rating × {leadingWeight} in the

@@ -2,14 +2,16 @@ import type { Choices } from '@porescore/core/reading';
 import { useMe } from '@/api/account';
 import { useLabelReader } from '@/api/ingredients';
 import { useEditProduct, useProduct } from '@/api/products';
-import { IconButton, Screen } from '@/components/base';
-import { LoadingState, QueryStates } from '@/components/state';
+import { IconButton } from '@/components/base';
 import { isScanLimit } from '@/lib/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 import { ProductReviews } from '@/screens/review/ProductReviews';
 import { LabelReport } from './LabelReport';
+import { PendingLabel } from './PendingLabel';
 
 const TITLE = 'Product';
+/** Few, so that the reviews below the list are within reach. */
+const FIRST_ROWS = 8;
 
 export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
   const query = useProduct(route.params.productId);
@@ -17,13 +19,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
   const edit = useEditProduct();
   const { role } = useMe();
   const product = query.data;
-  if (!product || !reader) {
-    return (
-      <Screen title={TITLE}>
-        <QueryStates query={query}>{() => <LoadingState />}</QueryStates>
-      </Screen>
-    );
-  }
+  if (!product || !reader) return <PendingLabel title={TITLE} query={query} />;
 
   const save = async (choices: Choices) => {
     try {
@@ -41,6 +37,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
       product={product}
       label={product}
       reader={reader}
+      firstRows={FIRST_ROWS}
       saver={product.canEdit ? { save, isFree: role === 'moderator' } : undefined}
       actions={
         product.canEdit && (

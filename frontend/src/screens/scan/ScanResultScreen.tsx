@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Choices, LabelReader } from '@porescore/core/reading';
 import { useLabelReader } from '@/api/ingredients';
 import { correctScan, useScan, type ScanView } from '@/api/scans';
-import { Button, Screen } from '@/components/base';
-import { LoadingState, QueryStates } from '@/components/state';
+import { Button } from '@/components/base';
 import type { ScreenProps } from '@/navigation/types';
 import { LabelReport } from '@/screens/product/LabelReport';
+import { PendingLabel } from '@/screens/product/PendingLabel';
 import { useScanDraft } from '@/store/scanDraft';
 import { LabelDifference } from './LabelDifference';
 
@@ -69,9 +69,5 @@ export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>) {
   const scan = useScan(route.params.scanId);
   const reader = useLabelReader();
   if (scan.data && reader) return <Result scan={scan.data} reader={reader} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryStates query={scan}>{() => <LoadingState />}</QueryStates>
-    </Screen>
-  );
+  return <PendingLabel title={TITLE} query={scan} />;
 }
