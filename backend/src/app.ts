@@ -66,7 +66,13 @@ export async function createApp(options: AppOptions): Promise<App> {
     testPurchases,
     notice,
   });
-  for (const register of FEATURES) await register(api);
-  await serveWebApp(http);
+  try {
+    for (const register of FEATURES) await register(api);
+    await serveWebApp(http);
+  } catch (error) {
+    // The sockets' connection to PostgreSQL would keep the process from exiting.
+    await http.close();
+    throw error;
+  }
   return { http, jobs, notices };
 }

@@ -7,6 +7,7 @@ import { revocations } from '../../src/domain/providers/tables';
 import { sha256 } from '../../src/platform/hash';
 import { HOUR, MINUTE } from '../../src/platform/time';
 import { createClient } from '../support/client';
+import { startServeCommand, storedDatabase } from '../support/command';
 import { ok } from '../support/community';
 import { startProviderServer } from '../support/providers';
 import { startTestServer } from '../support/server';
@@ -173,4 +174,13 @@ test('a server with no settings says so, at start-up and to the app', async () =
   });
   expect((await plain.visitor.get(startPath('google'))).body.error.code).toBe('provider_off');
   await plain.close();
+});
+
+test('an unreadable Apple key stops the server at start-up, with the reason', async () => {
+  const started = startServeCommand({
+    ...(await storedDatabase()),
+    ...{ PUBLIC_URL: server.url, APPLE_CLIENT_ID: 'client', APPLE_TEAM_ID: 'TEAM' },
+    ...{ APPLE_KEY_ID: 'KEY', APPLE_KEY_FILE: 'missing.p8' },
+  });
+  await expect(started).rejects.toThrow('APPLE_KEY_FILE is not a readable .p8 key');
 });

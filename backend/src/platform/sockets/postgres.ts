@@ -9,8 +9,11 @@ import pg from 'pg';
 export function createPostgresRelay(pool: pg.Pool, log: FastifyBaseLogger) {
   const errorHandler = (error: Error) => log.warn({ reason: error.message }, 'socket relay failed');
   let listener: pg.Client | undefined;
+  let isClosed = false;
 
   async function connect() {
+    // Closed while connecting, the adapter tries again, and would retry any refusal for ever.
+    if (isClosed) return new Promise<never>(() => {});
     const client = new pg.Client({ ...pool.options, keepAlive: true }).on('error', errorHandler);
     listener = client;
     await client.connect();
@@ -20,6 +23,9 @@ export function createPostgresRelay(pool: pg.Pool, log: FastifyBaseLogger) {
   const connections = { connect, query: pool.query.bind(pool) } as unknown as pg.Pool;
   return {
     adapter: createAdapter(connections, { errorHandler }),
-    close: () => listener?.removeAllListeners('end').end(),
+    async close() {
+      isClosed = true;
+      await listener?.removeAllListeners('end').end();
+    },
   };
 }
