@@ -1,17 +1,28 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string) => ({
+const project = (name: string, options = {}) => ({
   extends: true as const,
-  test: { name, include: [`${name}/test/**/*.test.ts`] },
+  test: { name, include: [`${name}/test/**/*.test.ts`], ...options },
 });
+
+const withDatabase = {
+  globalSetup: 'backend/test/support/global-setup.ts',
+  // A test's embedded database is gone before optimising its WebAssembly could pay off.
+  execArgv: ['--liftoff-only'],
+};
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend/src', import.meta.url)) } },
   test: {
-    globalSetup: 'backend/test/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    projects: ['core', 'ocr', 'backend', 'frontend'].map(project),
+    maxWorkers: '100%',
+    projects: [
+      project('core'),
+      project('ocr'),
+      project('backend', withDatabase),
+      project('frontend', withDatabase),
+    ],
   },
 });
