@@ -27,7 +27,7 @@ function loadPart(url: string): Promise<Blob> {
   });
 }
 
-/** Loads every packed file, still gzipped. They come in parts so that none holds up the screen. */
+/** Loads every packed file. They come in parts so that none holds up the screen. */
 export async function loadAssets(
   folderUrl: string,
   onProgress: (fraction: number) => void,
@@ -39,9 +39,10 @@ export async function loadAssets(
     onProgress(++loaded / total);
     return blob;
   };
-  const files = Object.entries(manifest).map(async ([name, parts]) => [
-    name,
-    new Blob(await Promise.all(parts.map(load))),
-  ]);
+  const files = Object.entries(manifest).map(async ([name, parts]) => {
+    const zipped = new Blob(await Promise.all(parts.map(load)));
+    const stream = zipped.stream().pipeThrough(new DecompressionStream('gzip'));
+    return [name, await new Response(stream).blob()];
+  });
   return Object.fromEntries(await Promise.all(files)) as Assets;
 }

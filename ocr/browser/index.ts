@@ -3,7 +3,6 @@ import { workerCount } from '../src/engine';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../src/faults';
 import type { PhotoOutcome } from '../src/read-photo';
 import { loadAssets } from './assets';
-import { unzip } from './unzip';
 import type { Roles } from './worker';
 
 export type { PhotoOutcome, PhotoText } from '../src/read-photo';
@@ -37,7 +36,7 @@ export async function openRecogniser(
 ): Promise<Recogniser> {
   const assets = await loadAssets(folderUrl, onLoadProgress);
   // A page on file:// may start a worker only from a blob.
-  const code = new Blob([await unzip(assets.worker).text()], { type: 'text/javascript' });
+  const code = new Blob([assets.worker], { type: 'text/javascript' });
   const codeUrl = URL.createObjectURL(code);
   const length = 1 + workerCount(navigator.hardwareConcurrency);
   const workers = Array.from({ length }, () => new Worker(codeUrl));

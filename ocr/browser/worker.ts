@@ -2,9 +2,8 @@ import { expose, proxy, wrap } from 'comlink';
 import { createEngine, LONGEST_SIDE, readPhoto, Spelling, startNetworks } from '../src';
 import type { Networks, PhotoOutcome, Pixels } from '../src';
 import type { Assets } from './assets';
-import { unzip } from './unzip';
 
-const bytesOf = async (blob: Blob) => new Uint8Array(await unzip(blob).arrayBuffer());
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
 /** Decoding applies the photo's EXIF orientation. Null if it is not a readable image. */
 async function toPixels(photo: Blob): Promise<Pixels | null> {
@@ -37,7 +36,7 @@ const roles = {
   },
 
   async readPhotos(assets: Assets) {
-    const spelling = new Spelling((await unzip(assets.names).text()).split('\n'));
+    const spelling = new Spelling((await assets.names.text()).split('\n'));
     const workers: Networks[] = [];
     let currentJob = 0;
     return proxy({

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { ALPHABET } from '../src/alphabet';
 import type { Models } from '../src/networks';
 import { fuseLayers } from './fuse-layers';
-import { Graph } from './onnx-graph';
+import { Graph, intsAttribute } from './onnx-graph';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -31,11 +31,31 @@ function cutToAlphabet(graph: Graph, characterList: string): void {
   graph.setOutputClasses(kept.length);
 }
 
+/** The recogniser is exported for lines 48 pixels high, yet reads lower ones well and much sooner. */
+function allowAnyHeight(graph: Graph): void {
+  graph.freeInputHeight();
+  const pool = graph.nodes.find(({ opType }) => opType === 'AveragePool')!;
+  const pairs = [intsAttribute('kernel_shape', [1, 2]), intsAttribute('strides', [1, 2])];
+  graph.replace(
+    [pool],
+    [
+      {
+        opType: 'ReduceMean',
+        input: pool.input,
+        output: ['rows'],
+        attribute: [intsAttribute('axes', [2])],
+      },
+      { opType: 'AveragePool', input: ['rows'], output: pool.output, attribute: pairs },
+    ],
+  );
+}
+
 /** The runtime and the PP-OCRv4 weights from the installed packages, made ready for labels. */
 export async function loadModels(): Promise<Models> {
   const detector = new Graph(await readAsset('ch_PP-OCRv4_det_infer.onnx'));
   const recogniser = new Graph(await readAsset('ch_PP-OCRv4_rec_infer.onnx'));
   cutToAlphabet(recogniser, String(await readAsset('ppocr_keys_v1.txt')));
+  allowAnyHeight(recogniser);
   fuseLayers(detector);
   fuseLayers(recogniser);
   return {

@@ -58,6 +58,10 @@ export class Graph {
     );
   }
 
+  freeInputHeight(): void {
+    this.model.graph!.input![0]!.type!.tensorType!.shape!.dim![2] = { dimParam: 'height' };
+  }
+
   setOutputClasses(count: number): void {
     this.model.graph!.output![0]!.type!.tensorType!.shape!.dim!.at(-1)!.dimValue = count;
   }
@@ -86,6 +90,10 @@ export class Graph {
 
 export function floatAttribute(name: string, f: number): Onnx.IAttributeProto {
   return { name, f, type: onnx.AttributeProto.AttributeType.FLOAT };
+}
+
+export function intsAttribute(name: string, ints: number[]): Onnx.IAttributeProto {
+  return { name, ints, type: onnx.AttributeProto.AttributeType.INTS };
 }
 
 function toHalfPrecision(value: number): number {

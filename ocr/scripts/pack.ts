@@ -20,8 +20,8 @@ async function bundleWorker(): Promise<string> {
     minify: true,
     write: false,
     target: 'es2022',
-    // The runtime builds an address from this, which it never uses: it is given its binary.
-    define: { 'import.meta.url': '"file:///"' },
+    // A classic worker has no import.meta.
+    define: { 'import.meta.url': 'self.location.href' },
   });
   // The runtime reserves 4 GB, which iOS is reported to refuse.
   const [before, after, ...more] = outputFiles[0]!.text.split('maximum:65536');

@@ -19,14 +19,15 @@ interface Path {
 }
 
 const PATHS_KEPT = 12;
-const LEAST_CHANCE = 0.001;
+const LEAST_CHANCE = 0.01;
 /** Spelling only settles what the picture leaves in doubt: a clear character always stands. */
 const SPELLING_WEIGHT = 0.6;
 /** Offsets the cost of spelling, which would otherwise favour dropping characters. */
 const CHARACTER_BONUS = 2.5;
 const WORST_FIT = 3;
 /** The network is too ready to see nothing, and under-reports commas and spaces. */
-const BOOSTS: Record<string, number> = { '': 0.25, ',': 50, ' ': 5 };
+const BOOSTS: Record<string, number> = { '': 0.25, ' ': 5 };
+const COMMA_BOOST = 50;
 
 const PLAIN = ALPHABET.map((character) =>
   character === '、' ? ',' : character === '·' ? '•' : character.normalize('NFKC'),
@@ -37,10 +38,19 @@ function candidatesIn(column: Float32Array): [string, number][] {
   const chances = new Map<string, number>();
   column.forEach((chance, index) => {
     const character = PLAIN[index]!;
-    const boosted = chance * (BOOSTS[character] ?? 1);
-    if (boosted >= LEAST_CHANCE) chances.set(character, (chances.get(character) ?? 0) + boosted);
+    if (chance * COMMA_BOOST < LEAST_CHANCE) return;
+    chances.set(character, (chances.get(character) ?? 0) + chance);
   });
-  return [...chances].sort((a, b) => b[1] - a[1]).slice(0, 6);
+  // A list's closing full stop must not become a comma, which would suggest that it goes on.
+  const isStop = (chances.get('.') ?? 0) > Math.max(0.2, chances.get(',') ?? 0);
+  return [...chances]
+    .map(([character, chance]): [string, number] => {
+      const boost = character === (isStop ? '.' : ',') ? COMMA_BOOST : BOOSTS[character];
+      return [character, chance * (boost ?? 1)];
+    })
+    .filter(([character, chance]) => chance >= LEAST_CHANCE || character === '')
+    .sort((a, b) => b[1] - a[1])
+    .slice(0, 6);
 }
 
 function extend(path: Path, character: string, chance: number, spelling: Spelling): Path {

@@ -11,16 +11,15 @@ export function workerCount(cores: number): number {
   return cores > 3 ? 3 : Math.min(cores, 2);
 }
 
-/** Gives each job to the next free worker, in the order asked. Once cancelled, jobs reject. */
-export function createEngine(
-  workers: readonly Networks[],
-  spelling: Spelling,
-  isCancelled = () => false,
-): Engine {
+/** The detector takes most of a worker's memory, so not every worker runs it. */
+const MOST_DETECTORS = 2;
+
+/** Gives each job to the next free worker, in the order asked. */
+function shareOut(workers: readonly Networks[], isCancelled: () => boolean) {
   const idle = [...workers];
   const waiting: ((worker: Networks) => void)[] = [];
 
-  async function borrow(job: (worker: Networks) => Promise<Float32Array>) {
+  return async (job: (worker: Networks) => Promise<Float32Array>) => {
     const worker = idle.pop() ?? (await new Promise<Networks>((lend) => waiting.push(lend)));
     try {
       if (isCancelled()) throw new Error('Reading was cancelled.');
@@ -30,11 +29,20 @@ export function createEngine(
       if (lend) lend(worker);
       else idle.push(worker);
     }
-  }
+  };
+}
 
+/** Once `isCancelled` turns true, the engine's jobs reject. */
+export function createEngine(
+  workers: readonly Networks[],
+  spelling: Spelling,
+  isCancelled = () => false,
+): Engine {
+  const toDetector = shareOut(workers.slice(0, MOST_DETECTORS), isCancelled);
+  const toRecogniser = shareOut(workers, isCancelled);
   return {
     spelling,
-    detect: (image) => borrow((worker) => worker.detect(image)),
-    recognise: (line) => borrow((worker) => worker.recognise(line)),
+    detect: (image) => toDetector((worker) => worker.detect(image)),
+    recognise: (line) => toRecogniser((worker) => worker.recognise(line)),
   };
 }

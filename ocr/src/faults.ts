@@ -1,7 +1,7 @@
 export const MAX_PHOTO_BYTES = 40_000_000;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 /** Photos are scaled down to this before reading. */
-export const LONGEST_SIDE = 2560;
+export const LONGEST_SIDE = 2200;
 
 export const FAULT_MESSAGES = {
   corrupt: 'This file could not be opened as a photo. Use a JPEG, PNG or WebP, or type the list.',

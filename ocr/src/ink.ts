@@ -50,7 +50,7 @@ function strokeEdges(view: View, strip: Strip): Float32Array {
   return edges;
 }
 
-/** Along a strip, the edges of strokes in one height's length: about 3.3 for each letter. */
+/** Along a strip, the edges of strokes in one height's length. */
 export function strokeDensity(view: View, strip: Strip): Float32Array {
   const smooth = movingMean(
     movingMean(strokeEdges(view, strip), SAMPLES_PER_HEIGHT),

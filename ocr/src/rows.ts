@@ -1,29 +1,22 @@
-import { decode } from './decoding';
+import { decode, type Reading } from './decoding';
 import type { Engine } from './engine';
-import { COLUMNS_PER_EDGE, flatten } from './flattening';
-import { widthOf, type Strip } from './strips';
+import { FINE, flatten, QUICK, type Detail } from './flattening';
+import type { Strip } from './strips';
 import type { View } from './view';
 
 const LEAST_CONFIDENCE = 0.5;
-/** A doubtful line of ingredients is read again, wider and cropped closer. */
-const SURE_FROM = 0.9;
-const SECOND_WIDTH = 1.35;
-const SECOND_HEIGHT = 0.9;
+const SURE_FROM = 0.75;
 
-async function readStrip(engine: Engine, view: View, strip: Strip) {
-  const attempt = async (band: Strip, columnsPerEdge: number) =>
-    decode(await engine.recognise(flatten(view, band, columnsPerEdge)), engine.spelling);
-  const first = await attempt(strip, COLUMNS_PER_EDGE);
-  const { familiar, runs } = engine.spelling.familiarity(first.text);
-  const deservesAnother = familiar > 0.4 * runs && first.confidence < SURE_FROM;
-  if (!deservesAnother || widthOf(strip) < 4 * strip.height) return first;
-  const second = await attempt(
-    { ...strip, height: strip.height * SECOND_HEIGHT },
-    COLUMNS_PER_EDGE * SECOND_WIDTH,
-  );
-  const worth = ({ text, confidence }: typeof first) =>
-    engine.spelling.familiarity(text).familiar * confidence;
-  return worth(second) > worth(first) ? second : first;
+/** Reads quickly, and again in finer detail if it looks like ingredients but is doubtful. */
+async function readStrip(engine: Engine, view: View, strip: Strip): Promise<Reading> {
+  const attempt = async (detail: Detail) => {
+    const reading = decode(await engine.recognise(flatten(view, strip, detail)), engine.spelling);
+    return { ...reading, ...engine.spelling.familiarity(reading.text) };
+  };
+  const quick = await attempt(QUICK);
+  if (quick.confidence >= SURE_FROM || quick.familiar <= 0.4 * quick.runs) return quick;
+  const fine = await attempt(FINE);
+  return fine.familiar * fine.confidence >= quick.familiar * quick.confidence ? fine : quick;
 }
 
 /** The text of one printed line, without the pieces that could not be made out. */

@@ -14,8 +14,13 @@ export async function startNetworks(models: Models): Promise<Networks> {
   env.wasm.wasmBinary = models.runtime;
   // Every input has its own size, so memory set aside for one would not serve the next.
   const options = { enableCpuMemArena: false, enableMemPattern: false };
-  const detector = await InferenceSession.create(models.detector, options);
   const recogniser = await InferenceSession.create(models.recogniser, options);
   env.wasm.wasmBinary = undefined;
-  return { detect: (image) => run(detector, image), recognise: (line) => run(recogniser, line) };
+  const detectorModel = models.detector;
+  let detector: Promise<InferenceSession> | undefined;
+  return {
+    detect: async (image) =>
+      run(await (detector ??= InferenceSession.create(detectorModel, options)), image),
+    recognise: (line) => run(recogniser, line),
+  };
 }

@@ -1,7 +1,7 @@
 import { decode } from './decoding';
 import { detectText, lineDirection, type TextMap } from './detection';
 import type { Engine } from './engine';
-import { flatten } from './flattening';
+import { flatten, QUICK } from './flattening';
 import { quantile, sum, type Point } from './numbers';
 import { turn, type Pixels } from './pixels';
 import { toStrips, widthOf, type Strip } from './strips';
@@ -82,7 +82,7 @@ async function isUpsideDown(engine: Engine, { view, strips }: Survey): Promise<b
     .slice(0, 6)
     .map((strip) => {
       const trim = Math.max(0, widthOf(strip) - 4 * strip.height) / 2;
-      return flatten(view, { ...strip, left: strip.left + trim, right: strip.right - trim });
+      return flatten(view, { ...strip, left: strip.left + trim, right: strip.right - trim }, QUICK);
     });
   const legibility = (lines: typeof samples) =>
     Promise.all(

@@ -6,8 +6,6 @@ import { createEngine, FAULT_MESSAGES, readPhoto, Spelling, workerCount } from '
 import type { Fault, Networks } from '@porescore/ocr';
 import { decodePhoto, INGREDIENT_NAMES, loadModels } from '@porescore/ocr/node';
 
-export { isPhoto } from './photo-format';
-
 export class PhotoError extends Error {
   constructor(readonly fault: Fault) {
     super(FAULT_MESSAGES[fault]);

@@ -30,7 +30,10 @@ export default function RecognitionPage(props: RecognitionPageProps) {
     let isCurrent = true;
     opened.current ??= openRecogniser(FOLDER_URL, (fraction) =>
       report({ stage: 'loading', fraction }),
-    ).catch(() => (opened.current = null));
+    ).catch((error: unknown) => {
+      console.warn(error);
+      return (opened.current = null);
+    });
     const opening = opened.current;
     if (!uri) return;
 
@@ -42,8 +45,9 @@ export default function RecognitionPage(props: RecognitionPageProps) {
         return await recogniser.read(photo, wholePack, (fraction) => {
           if (isCurrent) report({ stage: 'reading', fraction });
         });
-      } catch {
+      } catch (error) {
         if (!isCurrent) return null;
+        console.warn(error);
         // A worker that has failed may be out of memory, so the next photo gets new ones.
         recogniser.close();
         opened.current = null;
