@@ -1,12 +1,14 @@
 import { FREE_SCANS } from '@porescore/core/allowance';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useScanAllowance } from '@/api/scans';
 import { Button, Column, Icon, Row, Text } from '@/components/base';
 import { describeNextScan } from './wording';
 
 export function AllowanceLine() {
   const navigation = useNavigation();
-  const allowance = useScanAllowance();
+  // Deferred, since formatting its first date would hold up the result that is opening.
+  const allowance = useDeferredValue(useScanAllowance());
   const { remaining } = allowance;
 
   if (remaining === null) {
