@@ -18,6 +18,7 @@ const CLOSE_LOOK_AREA = 800_000;
 /** Heights of a strip, in cells: where the detector parts lines best, and where it starts to fail. */
 const BEST_HEIGHT = 24;
 const LEAST_HEIGHT = 19;
+const MOST_HEIGHT = 38;
 const MOST_CRUMBS = 0.1;
 const QUARTER = Math.PI / 2;
 const LEVEL_WITHIN = (4 * Math.PI) / 180;
@@ -32,7 +33,7 @@ async function firstLook(engine: Engine, photo: Pixels) {
     Math.sqrt((width * height) / FIRST_LOOK_AREA),
     width / 1280,
     height / 1280,
-    0.5,
+    1,
   );
   return { view, map: await detectText(engine, view, view.bounds, cell) };
 }
@@ -57,7 +58,7 @@ function boxAroundText(map: TextMap, level: View): Box {
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
 }
 
-/** Looks again, level and closer, if the print is tilted, small or unclear at first look. */
+/** Looks again, level and at a better scale, if the print is tilted, unclear, small or large. */
 async function findStrips(engine: Engine, { view, map }: Look): Promise<Survey> {
   const direction = lineDirection(map);
   const tilt = direction - Math.round(direction / QUARTER) * QUARTER;
@@ -65,12 +66,15 @@ async function findStrips(engine: Engine, { view, map }: Look): Promise<Survey> 
   const smallPrint = quantile(strips, 0.25, ({ height }) => height, widthOf);
   const isLevel = Math.abs(tilt) < LEVEL_WITHIN;
   const isClear = !isRagged(strips);
-  if (isLevel && isClear && smallPrint >= LEAST_HEIGHT * map.cell) return { view, strips };
+  const isLarge = smallPrint > MOST_HEIGHT * map.cell;
+  const isSmall = smallPrint < LEAST_HEIGHT * map.cell;
+  if (isLevel && isClear && !isSmall && !isLarge) return { view, strips };
 
   const level = isLevel ? view : view.tilted(tilt);
   const box = boxAroundText(map, level);
   const finest = Math.max(Math.sqrt(areaOf(box) / CLOSE_LOOK_AREA), map.cell / 3);
-  const cell = Math.max(finest, Math.min(smallPrint / BEST_HEIGHT, map.cell / (isClear ? 1 : 1.5)));
+  const coarsest = isLarge ? Infinity : map.cell / (isClear ? 1 : 1.5);
+  const cell = Math.max(finest, Math.min(smallPrint / BEST_HEIGHT, coarsest));
   return { view: level, strips: stripsIn(await detectText(engine, level, box, cell)) };
 }
 
