@@ -9,6 +9,8 @@ import { clearDraft, useScanDraft } from '@/store/scanDraft';
 
 export type DraftErrors = Partial<Record<'text' | 'name' | 'brand', string>>;
 
+const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 /** Scores the draft, which is cleared only once it has a score. */
 export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
   const navigation = useNavigation();
@@ -45,6 +47,8 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
     });
     if (submitted.outcome === 'limit') return openPaywall();
     navigation.navigate('ScanResult', { scanId: submitted.scanId });
+    // Clearing redraws this screen, which can wait until the score is in view.
+    await afterPaint();
     if (reading.poreScore !== null) clearDraft();
   }
 
