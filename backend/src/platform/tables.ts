@@ -1,14 +1,12 @@
-import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../domain/accounts/tables';
+import { index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { memberColumn } from '../domain/accounts/tables';
 import { instant } from './database/columns';
 
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
@@ -17,9 +15,7 @@ export const sessions = pgTable(
 export const rememberedReplies = pgTable(
   'remembered_replies',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     /** Of the route and the Idempotency-Key. */
     keyHash: text().notNull(),
     requestHash: text().notNull(),

@@ -1,6 +1,6 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
-import { users } from '../accounts/tables';
+import { memberColumn } from '../accounts/tables';
 import { labelColumns } from '../labels/columns';
 import { products } from '../products/tables';
 
@@ -8,9 +8,7 @@ export const scans = pgTable(
   'scans',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     productId: uuid()
       .notNull()
       .references(() => products.id, { onDelete: 'cascade' }),
@@ -29,9 +27,7 @@ export const scanCharges = pgTable(
   'scan_charges',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.userId, table.createdAt)],

@@ -11,13 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
-import { users } from '../accounts/tables';
+import { memberColumn } from '../accounts/tables';
 import { products } from '../products/tables';
-
-const memberColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 export const shelfItems = pgTable(
   'shelf_items',

@@ -4,14 +4,12 @@ import {
   type Standing,
   type SubscriptionRecord,
 } from '@porescore/core/premium';
-import { bigserial, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
-import { users } from '../accounts/tables';
+import { memberColumn } from '../accounts/tables';
 
 const identityColumns = () => ({
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: memberColumn(),
   store: text({ enum: STORES }).notNull(),
   environment: text({ enum: PURCHASE_ENVIRONMENTS }).notNull(),
   originalTransactionId: text().notNull(),
