@@ -1,4 +1,3 @@
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo loads a plugin as CommonJS.
 const { withGradleProperties } = require('expo/config-plugins');
 
 const KEY = 'AsyncStorage_db_size_in_MB';
