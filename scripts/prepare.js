@@ -1,27 +1,15 @@
-import { lstatSync, mkdirSync, unlinkSync } from 'node:fs';
-import { join } from 'node:path';
 import { runStep } from './steps.js';
 
-// npm runs `prepare` after a plain install, when it packs the project, and both in turn when it
-// installs from a git URL. Only packing needs the build.
 const { env } = process;
-const isReadyingGitClone = Boolean(env._PACOTE_NO_PREPARE_);
 
-/** For `--global`, npm links its temporary clone where it is about to unpack, then deletes the clone. */
-function replaceLinkToClone() {
-  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
-  const target = join(env.npm_config_global_prefix, modules, env.npm_package_name);
-  if (!lstatSync(target, { throwIfNoEntry: false })?.isSymbolicLink()) return;
-  unlinkSync(target);
-  mkdirSync(target);
+// npm's own preparation of a git clone inherits --global, and overwrites what it is installing.
+if (env._PACOTE_NO_PREPARE_ && env.npm_config_global === 'true') {
+  console.error(
+    'npm cannot install this from git with --global. Run `npm pack <git URL>`, then install that file.',
+  );
+  process.exit(1);
 }
 
-if (env.npm_package_resolved && !isReadyingGitClone) {
-  runStep('package');
-  if (
-    env.npm_command === 'install' &&
-    env.npm_config_global === 'true' &&
-    env.npm_package_resolved.includes('git-clone')
-  )
-    replaceLinkToClone();
-}
+// `prepare` follows a plain install too. npm sets this only when it packs the project, for
+// `npm pack` or to install it from a git URL, and only then must the package be built.
+if (env.npm_package_resolved) runStep('package');
