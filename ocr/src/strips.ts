@@ -13,6 +13,8 @@ export const widthOf = ({ left, right }: Pick<Strip, 'left' | 'right'>) => right
 
 /** The detector marks a core that is shrunk on every side by this share of area ÷ perimeter. */
 const SHRINKAGE = 1.65;
+/** The core often stops short of a thin last letter or a comma. */
+const END_ROOM = 1.6;
 /** In core thicknesses. A wider gap may be the gutter between two columns. */
 const WIDEST_GAP = 3;
 
@@ -54,8 +56,8 @@ export function toStrips(traces: Trace[], cell: number): Strip[] {
     const margin = (SHRINKAGE * thickness * (right - left)) / (2 * (thickness + right - left));
     const points = parts.flatMap((part) => part.points).sort((a, b) => a.x - b.x);
     return {
-      left: left - margin,
-      right: right + margin,
+      left: left - END_ROOM * margin,
+      right: right + END_ROOM * margin,
       height: thickness + cell + 2 * margin,
       middle: curveThrough(points, thickness),
     };

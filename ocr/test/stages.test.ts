@@ -19,7 +19,7 @@ describe('decoding', () => {
   /** A clear column for each letter of a string, and a doubtful one for each set of chances. */
   function textOf(...parts: (string | Record<string, number>)[]) {
     const columns = parts
-      .flatMap((part) =>
+      .flatMap((part): Record<string, number> | Record<string, number>[] =>
         typeof part === 'string' ? [...part].map((letter) => ({ [letter]: 1 })) : part,
       )
       .flatMap((column): Record<string, number>[] => [column, { '': 1 }]);

@@ -31,7 +31,11 @@ export function LiveCamera({ ref, isTorchOn, onReady, onFailure }: LiveCameraPro
   );
   useEffect(() => {
     const video = videoIn(holder.current);
-    video.onloadeddata = () => void sharpen(trackOf(video));
+    video.onloadeddata = () => {
+      // expo-camera mirrors a webcam, which would show the print backwards.
+      video.style.transform = 'none';
+      void sharpen(trackOf(video));
+    };
   }, []);
 
   return (
