@@ -35,7 +35,7 @@ function searchOwnProducts(text: string): ProductSummary[] {
 }
 
 /** Without the server it searches the products on this phone, and says so in `isOwnOnly`. */
-export function useProductSearch(text: string) {
+export function useMatchingProducts(text: string) {
   const q = text.trim();
   const isOnline = useIsOnline();
   return useQuery({

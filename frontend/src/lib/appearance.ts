@@ -1,14 +1,14 @@
 import type { Category } from '@porescore/core/contract/products';
 import type { Band } from '@porescore/core/score';
-import type { IconName } from '@/theme';
+import type { GlyphName } from '@/theme';
 
-export const BAND_ICONS: Record<Band, IconName> = {
+export const BAND_ICONS: Record<Band, GlyphName> = {
   clear: 'checkmark-circle',
   caution: 'alert-circle',
   high: 'warning',
 };
 
-export const CATEGORY_LOOKS: Record<Category, { label: string; icon: IconName }> = {
+export const CATEGORY_LOOKS: Record<Category, { label: string; icon: GlyphName }> = {
   skincare: { label: 'Skincare', icon: 'water-outline' },
   makeup: { label: 'Makeup', icon: 'brush-outline' },
 };

@@ -1,5 +1,5 @@
 import { lazy, Suspense } from 'react';
-import { LoadingState } from '@/components/state';
+import { LoadingView } from '@/components/state';
 import { ConsentProvider } from '@/screens/account/consent';
 import { accountRoutes } from '@/screens/account/routes';
 import { useSession } from '@/store/session';
@@ -15,7 +15,7 @@ export function SessionSwitch() {
   const expired = useSession((session) => session.expired);
   if (memberId) {
     return (
-      <Suspense fallback={<LoadingState />}>
+      <Suspense fallback={<LoadingView />}>
         <MemberApp key={memberId} />
       </Suspense>
     );

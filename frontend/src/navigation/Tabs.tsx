@@ -6,7 +6,7 @@ import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { OwnProfileScreen } from '@/screens/people/OwnProfileScreen';
 import { RoutineScreen } from '@/screens/routine/RoutineScreen';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
-import { spacing, textStyles, usePalette, type IconName } from '@/theme';
+import { spacing, textStyles, usePalette, type GlyphName } from '@/theme';
 import type { TabRoutes } from './types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -14,7 +14,7 @@ const BAR_HEIGHT = Platform.OS === 'ios' ? 56 : 64;
 
 export const tabPaths = { Feed: 'feed', Scan: 'scan', Routine: 'routine', Profile: 'profile' };
 
-const withIcon = (title: string, icon: IconName) => ({
+const withIcon = (title: string, icon: GlyphName) => ({
   title,
   tabBarIcon: ({ focused }: { focused: boolean }) => (
     <Icon name={icon} size={24} color={focused ? 'link' : 'secondary'} />

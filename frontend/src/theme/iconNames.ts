@@ -77,4 +77,4 @@ export const ICON_NAMES = [
   'water-outline',
 ] as const;
 
-export type IconName = (typeof ICON_NAMES)[number];
+export type GlyphName = (typeof ICON_NAMES)[number];

@@ -1,4 +1,4 @@
-export type { IconName } from './iconNames';
+export type { GlyphName } from './iconNames';
 export * from './metrics';
 export * from './palettes';
 export * from './scheme';

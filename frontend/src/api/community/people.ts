@@ -25,7 +25,7 @@ function changePeople(change: (people: Person[]) => Person[]): void {
   queryClient.setQueriesData<Person[]>({ queryKey: peopleKey() }, (held) => held && change(held));
 }
 
-export function useProfile(id: string) {
+export function useMemberProfile(id: string) {
   return useCommunityQuery(['profile', id], (signal) =>
     call(getProfile, { params: { id } }, { signal }),
   );

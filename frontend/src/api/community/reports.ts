@@ -9,7 +9,7 @@ import { useOnlineMutation } from '../online';
 import { serverProductId } from '../products';
 import { refreshCommunity, useCommunityWrite, usePages } from './cache';
 
-export function useReport() {
+export function useSendReport() {
   return useCommunityWrite(async (report: NewReport) => {
     const { targetType, targetId } = report;
     const id = targetType === 'product' ? await serverProductId(targetId) : targetId;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { fixedColors, spacing } from '@/theme';
-import { Button } from './Button';
-import { Card } from './Card';
+import { ActionButton } from './ActionButton';
+import { Panel } from './Panel';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -33,7 +33,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <Card gap="lg" style={styles.dialog}>
+          <Panel gap="lg" style={styles.dialog}>
             <Column gap="sm">
               <Text variant="heading" level={1}>
                 {title}
@@ -42,15 +42,15 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
             </Column>
             {props.children}
             <Column gap="xs">
-              <Button
+              <ActionButton
                 label={props.confirmLabel}
                 variant={props.destructive ? 'danger' : 'primary'}
                 busy={props.busy}
                 onPress={props.onConfirm}
               />
-              <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+              <ActionButton label={cancelLabel} variant="plain" onPress={onCancel} />
             </Column>
-          </Card>
+          </Panel>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

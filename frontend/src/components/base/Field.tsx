@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
-import { fonts, radii, sizes, spacing, themedStyles, usePalette, type IconName } from '@/theme';
+import { fonts, radii, sizes, spacing, themedStyles, usePalette, type GlyphName } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ export interface FieldProps extends TextInputProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
-  icon?: IconName;
+  icon?: GlyphName;
   /** A control inside the box, after the text. */
   accessory?: ReactNode;
   ref?: Ref<TextInput>;

@@ -1,16 +1,16 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import { usePalette, type IconName } from '@/theme';
+import { usePalette, type GlyphName } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 import glyphs from '../../../generated/icons.json';
 import { colorOf, type Ink } from './Text';
 
-const Glyph = createIconSet<IconName, 'icons'>(glyphs, 'icons', fontFiles.icons);
+const Glyph = createIconSet<GlyphName, 'icons'>(glyphs, 'icons', fontFiles.icons);
 
 // In a browser, unpositioned text is painted beneath a positioned sibling.
 const ABOVE_GRADIENTS = { position: 'relative' } as const;
 
 interface IconProps {
-  name: IconName;
+  name: GlyphName;
   size?: number;
   color?: Ink;
 }

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { radii, usePalette, type IconName } from '@/theme';
+import { radii, usePalette, type GlyphName } from '@/theme';
 import { Icon } from './Icon';
 
-export function IconTile({ icon, size = 48 }: { icon: IconName; size?: number }) {
+export function IconTile({ icon, size = 48 }: { icon: GlyphName; size?: number }) {
   return (
     <LinearGradient
       colors={usePalette().tile}

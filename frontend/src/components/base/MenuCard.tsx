@@ -1,18 +1,18 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { spacing } from '@/theme';
-import { Card } from './Card';
+import { Panel } from './Panel';
 import { Divider } from './Stack';
 
 /** A group of menu rows with a line between each. */
 export function MenuCard({ children }: { children: ReactNode }) {
   return (
-    <Card gap="none" style={{ paddingVertical: spacing.xs }}>
+    <Panel gap="none" style={{ paddingVertical: spacing.xs }}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
-    </Card>
+    </Panel>
   );
 }

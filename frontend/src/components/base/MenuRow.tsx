@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing, type IconName } from '@/theme';
+import { sizes, spacing, type GlyphName } from '@/theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -7,7 +7,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface MenuRowProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  icon?: IconName;
+  icon?: GlyphName;
   detail?: string;
   destructive?: boolean;
 }

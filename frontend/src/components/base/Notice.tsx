@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, spacing, usePalette, type IconName, type Tone } from '@/theme';
+import { radii, spacing, usePalette, type GlyphName, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -10,7 +10,7 @@ interface NoticeProps {
   title?: string;
   /** `high` is a failure, which screen readers announce at once. */
   tone?: Tone;
-  icon?: IconName;
+  icon?: GlyphName;
   /** Compact buttons. */
   children?: ReactNode;
 }

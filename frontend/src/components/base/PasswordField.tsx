@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { IconButton } from './Button';
+import { IconButton } from './ActionButton';
 import { FormField, type FormFieldProps } from './Field';
 
 export function PasswordField<Values extends FieldValues, Output>(

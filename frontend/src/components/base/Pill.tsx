@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing, usePalette, type IconName, type Tone } from '@/theme';
+import { radii, spacing, usePalette, type GlyphName, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -7,7 +7,7 @@ import { Text } from './Text';
 interface PillProps {
   label: string;
   tone?: Tone;
-  icon?: IconName;
+  icon?: GlyphName;
   large?: boolean;
 }
 

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, themedStyles, type Gradient } from '@/theme';
-import { IconButton } from './Button';
+import { IconButton } from './ActionButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radii, spacing, themedStyles, type IconName } from '@/theme';
+import { radii, spacing, themedStyles, type GlyphName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 interface SegmentsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: GlyphName }[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fixedColors, radii, sizes, spacing, themedStyles } from '@/theme';
-import { IconButton } from './Button';
+import { IconButton } from './ActionButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 export { toast } from 'sonner-native';
 export { Avatar } from './Avatar';
-export { Button, IconButton } from './Button';
-export { Card } from './Card';
-export { Chip } from './Chip';
+export { ActionButton, IconButton } from './ActionButton';
+export { Panel } from './Panel';
+export { ChoiceChip } from './ChoiceChip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Field, FieldError, FormField } from './Field';
 export { Icon } from './Icon';

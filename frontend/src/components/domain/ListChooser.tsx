@@ -1,6 +1,6 @@
 import type { LabelResult } from '@porescore/core/reading';
 import { countOf } from '@porescore/core/wording';
-import { Chip, Column, Row, Text } from '@/components/base';
+import { ChoiceChip, Column, Row, Text } from '@/components/base';
 
 interface ListChooserProps {
   reading: LabelResult;
@@ -15,7 +15,7 @@ export function ListChooser({ reading: { lists, listIndex }, onChoose }: ListCho
       <Text variant="label">This label has {lists.length} lists. Choose the one to score.</Text>
       <Row wrap gap="sm" role="radiogroup" aria-label="List to score">
         {lists.map(({ title, itemCount }, index) => (
-          <Chip
+          <ChoiceChip
             key={index}
             label={`${title ?? `List ${index + 1}`} · ${countOf(itemCount, 'item')}`}
             selected={index === listIndex}

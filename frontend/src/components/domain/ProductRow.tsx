@@ -19,7 +19,7 @@ interface ProductRowProps {
   onPress?: () => void;
 }
 
-/** Has no surface of its own: it goes in a Card or a Sheet. */
+/** Has no surface of its own: it goes in a Panel or a Sheet. */
 export function ProductRow({
   product,
   score,

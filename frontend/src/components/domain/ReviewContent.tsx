@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Image } from 'react-native';
 import { mediaUri } from '@/api/community/photos';
 import { Column, Pill, Row, Sheet, Text, Touchable } from '@/components/base';
-import { radii, themedStyles, type IconName } from '@/theme';
+import { radii, themedStyles, type GlyphName } from '@/theme';
 import { Stars } from './Stars';
 
-const WORKED_LOOKS: Record<Review['worked'], { label: string; icon: IconName }> = {
+const WORKED_LOOKS: Record<Review['worked'], { label: string; icon: GlyphName }> = {
   yes: { label: 'Worked for me', icon: 'thumbs-up-outline' },
   no: { label: 'Did not work for me', icon: 'thumbs-down-outline' },
   unsure: { label: 'Not sure it worked', icon: 'help-circle-outline' },

@@ -8,7 +8,7 @@ import {
   type Product,
 } from '@porescore/core/contract/products';
 import { nameProduct } from '@/api/products';
-import { Button, FormField, Sheet, Text } from '@/components/base';
+import { ActionButton, FormField, Sheet, Text } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { showFailure } from '@/lib/formErrors';
 
@@ -31,7 +31,9 @@ function NamingSheet({ product, onFinish }: { product: Product; onFinish: Finish
     <Sheet
       title="Name this product"
       onClose={() => onFinish(null)}
-      footer={<Button label="Save name" busy={form.formState.isSubmitting} onPress={submit} />}
+      footer={
+        <ActionButton label="Save name" busy={form.formState.isSubmitting} onPress={submit} />
+      }
     >
       <Text color="secondary">
         Other members can find a named product and its ingredients. It does not say who added it.

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 
 /** Catches a screen that fails to draw, or on the web to download. */
 export class CrashBoundary extends Component<PropsWithChildren, { failed: boolean }> {
@@ -18,7 +18,7 @@ export class CrashBoundary extends Component<PropsWithChildren, { failed: boolea
   override render() {
     if (!this.state.failed) return this.props.children;
     return (
-      <EmptyState
+      <EmptyView
         icon="alert-circle-outline"
         title="Pore Score could not show this screen"
         message="What you saved is still there. Check your connection and try again."

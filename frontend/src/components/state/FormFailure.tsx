@@ -1,5 +1,5 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { Button, Notice } from '@/components/base';
+import { ActionButton, Notice } from '@/components/base';
 
 interface FormFailureProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -16,7 +16,7 @@ export function FormFailure<Values extends FieldValues, Output>({
   return (
     <Notice tone="high" message={root.message}>
       {root.type === 'temporary' && (
-        <Button compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
+        <ActionButton compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
       )}
     </Notice>
   );

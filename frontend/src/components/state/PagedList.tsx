@@ -5,8 +5,8 @@ import type { Pages } from '@/api/community/cache';
 import { useIsOnline } from '@/api/online';
 import { Column, listPadding } from '@/components/base';
 import { spacing } from '@/theme';
-import { ErrorNotice, ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
+import { ErrorNotice, FailureView } from './FailureView';
+import { LoadingView } from './LoadingView';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'onScroll'> {
   pages: Pages<Item>;
@@ -37,9 +37,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const placeholder = items ? (
     empty
   ) : error && !isFetching ? (
-    <ErrorState error={error} onRetry={pages.retry} />
+    <FailureView error={error} onRetry={pages.retry} />
   ) : (
-    <LoadingState />
+    <LoadingView />
   );
 
   return (
@@ -66,7 +66,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListFooterComponent={
         <View style={styles.footer}>
           {pages.hasFailedAtEnd && <ErrorNotice error={failure} onRetry={pages.retry} />}
-          {pages.hasMore && isFetching && <LoadingState label="Loading more" />}
+          {pages.hasMore && isFetching && <LoadingView label="Loading more" />}
         </View>
       }
       {...rest}

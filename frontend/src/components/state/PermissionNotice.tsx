@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
-import { Button, Notice } from '@/components/base';
-import type { IconName } from '@/theme';
+import { ActionButton, Notice } from '@/components/base';
+import type { GlyphName } from '@/theme';
 
 const BROWSER_STEPS =
   'Open the site settings from the icon beside the address, allow it there, then reload the page.';
 
 interface PermissionNoticeProps {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   /** What still works without the permission. */
   message: string;
@@ -24,7 +24,7 @@ export function PermissionNotice({ icon, title, message }: PermissionNoticeProps
       title={title}
       message={showsSteps ? `${message} ${BROWSER_STEPS}` : message}
     >
-      <Button
+      <ActionButton
         compact
         variant="outline"
         icon="settings-outline"

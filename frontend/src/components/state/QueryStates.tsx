@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
+import { FailureView } from './FailureView';
+import { LoadingView } from './LoadingView';
 
 interface QueryStatesProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown; isFetching?: boolean };
@@ -10,6 +10,6 @@ interface QueryStatesProps<Data> {
 /** Data that is at hand is shown even when refreshing it has failed. */
 export function QueryStates<Data>({ query, children }: QueryStatesProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (!query.error || query.isFetching) return <LoadingState />;
-  return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (!query.error || query.isFetching) return <LoadingView />;
+  return <FailureView error={query.error} onRetry={() => void query.refetch()} />;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatchUp } from '@/api/catchUp';
 import { messageOf, NotSaved } from '@/api/errors';
 import { queue, useSyncView } from '@/api/sync';
-import { Button, Notice, toast } from '@/components/base';
+import { ActionButton, Notice, toast } from '@/components/base';
 import { fixedColors, radii, spacing } from '@/theme';
 
 const showFailure = (error: unknown) => toast.error(messageOf(error));
@@ -15,7 +15,7 @@ function Floating({ children }: { children: ReactNode }) {
 }
 
 function Choice(props: { label: string; onPress: () => void }) {
-  return <Button compact variant="outline" {...props} />;
+  return <ActionButton compact variant="outline" {...props} />;
 }
 
 /** Keeps the queue moving, and shows over any screen a write that did not get through. */

@@ -1,8 +1,8 @@
 export { DiscardGuard } from './DiscardGuard';
-export { EmptyState } from './EmptyState';
-export { ErrorNotice, ErrorState } from './ErrorState';
+export { EmptyView } from './EmptyView';
+export { ErrorNotice, FailureView } from './FailureView';
 export { FormFailure } from './FormFailure';
-export { LoadingState } from './LoadingState';
+export { LoadingView } from './LoadingView';
 export { OfflineBanner } from './OfflineBanner';
 export { PermissionNotice } from './PermissionNotice';
 export { QueryStates } from './QueryStates';

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { DISCLAIMER } from '@porescore/core/wording';
 import { serverUrl } from '@/api/client';
-import { Button, Card, CheckboxRow, FieldError, Row, Text } from '@/components/base';
+import { ActionButton, Panel, CheckboxRow, FieldError, Row, Text } from '@/components/base';
 import { spacing } from '@/theme';
 import { useConsent } from './consent';
 
@@ -13,7 +13,7 @@ const PAGES = [
 export function ConsentCard() {
   const { acceptedAt, isMissing, setAccepted } = useConsent();
   return (
-    <Card gap="xs" style={{ paddingBottom: spacing.xs }}>
+    <Panel gap="xs" style={{ paddingBottom: spacing.xs }}>
       <Text variant="caption" color="secondary">
         {DISCLAIMER}
       </Text>
@@ -25,7 +25,7 @@ export function ConsentCard() {
       {isMissing && <FieldError message="Accept the disclaimer to create an account." />}
       <Row wrap gap="none" style={{ marginHorizontal: -spacing.lg }}>
         {PAGES.map(({ label, path }) => (
-          <Button
+          <ActionButton
             key={path}
             compact
             role="link"
@@ -35,6 +35,6 @@ export function ConsentCard() {
           />
         ))}
       </Row>
-    </Card>
+    </Panel>
   );
 }

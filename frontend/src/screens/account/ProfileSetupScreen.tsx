@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useContactMatches } from '@/api/community/contacts';
 import { signOut } from '@/api/session';
-import { Button, Card, Divider, Notice, Screen } from '@/components/base';
+import { ActionButton, Panel, Divider, Notice, Screen } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { ContactMatch, NO_MATCHES } from '@/screens/people/ContactMatch';
 import { FindableSwitch } from '@/screens/people/FindableSwitch';
@@ -25,11 +25,11 @@ export function ProfileSetupScreen() {
       <Screen
         key="friends"
         title="Follow your friends"
-        footer={<Button label="Done" onPress={() => updateMember(saved)} />}
+        footer={<ActionButton label="Done" onPress={() => updateMember(saved)} />}
       >
-        <Card title="From your contacts">
+        <Panel title="From your contacts">
           <PeopleList people={friends} linked={false} />
-        </Card>
+        </Panel>
       </Screen>
     );
   }
@@ -37,16 +37,16 @@ export function ProfileSetupScreen() {
   return (
     <Screen
       title="Set up your profile"
-      actions={<Button compact variant="plain" label="Sign out" onPress={() => signOut()} />}
+      actions={<ActionButton compact variant="plain" label="Sign out" onPress={() => signOut()} />}
       footer={
         <>
           <FormFailure control={form.control} onRetry={submit} />
-          <Button label="Continue" busy={isSaving} onPress={submit} />
+          <ActionButton label="Continue" busy={isSaving} onPress={submit} />
         </>
       }
     >
       <ProfileFields form={form} />
-      <Card title="Find friends (optional)">
+      <Panel title="Find friends (optional)">
         <ContactMatch matches={matches} />
         {matches.data && (
           <Notice
@@ -64,7 +64,7 @@ export function ProfileSetupScreen() {
           name="findable"
           render={({ field }) => <FindableSwitch value={!!field.value} onChange={field.onChange} />}
         />
-      </Card>
+      </Panel>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { PROVIDER_NAMES, PROVIDERS, type Provider } from '@porescore/core/contract/providers';
 import { useState } from 'react';
 import { useProviders, useProviderSignIn } from '@/api/providers';
-import { Button, Notice } from '@/components/base';
+import { ActionButton, Notice } from '@/components/base';
 import { ErrorNotice } from '@/components/state';
 
 interface ProviderButtonsProps {
@@ -30,7 +30,7 @@ export function ProviderButtons({ requireDisclaimer }: ProviderButtonsProps) {
   return (
     <>
       {PROVIDERS.map((provider) => (
-        <Button
+        <ActionButton
           key={provider}
           variant="outline"
           icon={`logo-${provider}`}

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { signIn } from '@porescore/core/contract/account';
 import { useSignIn } from '@/api/account';
 import { serverUrl } from '@/api/client';
-import { Button, FormField, Notice, PasswordField, Screen } from '@/components/base';
+import { ActionButton, FormField, Notice, PasswordField, Screen } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { showFailure } from '@/lib/formErrors';
 import { useSession } from '@/store/session';
@@ -22,7 +22,10 @@ export function SignInScreen() {
   });
 
   return (
-    <Screen title="Sign in" footer={<Button label="Sign in" busy={isPending} onPress={submit} />}>
+    <Screen
+      title="Sign in"
+      footer={<ActionButton label="Sign in" busy={isPending} onPress={submit} />}
+    >
       {expired && (
         <Notice
           title="Your session has ended"
@@ -44,7 +47,7 @@ export function SignInScreen() {
         onSubmitEditing={() => submit()}
       />
       <FormFailure control={form.control} onRetry={submit} />
-      <Button
+      <ActionButton
         compact
         role="link"
         variant="plain"

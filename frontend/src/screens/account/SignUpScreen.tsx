@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { signUp } from '@porescore/core/contract/account';
 import { useSignUp } from '@/api/account';
-import { Button, FormField, PasswordField, Screen } from '@/components/base';
+import { ActionButton, FormField, PasswordField, Screen } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { showFailure } from '@/lib/formErrors';
 import { useConsent } from './consent';
@@ -31,7 +31,7 @@ export function SignUpScreen() {
   return (
     <Screen
       title="Create your account"
-      footer={<Button label="Create account" busy={isPending} onPress={submit} />}
+      footer={<ActionButton label="Create account" busy={isPending} onPress={submit} />}
     >
       <FormField
         {...EMAIL_INPUT}

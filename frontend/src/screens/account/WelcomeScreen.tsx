@@ -1,5 +1,5 @@
 import { Image, StyleSheet } from 'react-native';
-import { Button, Column, Screen, Text } from '@/components/base';
+import { ActionButton, Column, Screen, Text } from '@/components/base';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 import mark from '../../../generated/mark.png';
@@ -26,8 +26,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ConsentCard />
       <Column gap="sm">
         <ProviderButtons requireDisclaimer={requireDisclaimer} />
-        <Button label="Sign up with email" onPress={signUp} />
-        <Button
+        <ActionButton label="Sign up with email" onPress={signUp} />
+        <ActionButton
           variant="plain"
           label="I already have an account"
           onPress={() => navigation.navigate('SignIn')}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Notice } from '@/components/base';
+import { ActionButton, Notice } from '@/components/base';
 import { PackTextSheet } from './PackTextSheet';
 import type { PhotoSession } from './photoSession';
 import { session } from './session';
@@ -19,7 +19,7 @@ export function FailureNotice({
   return (
     <Notice tone="high" message={FAULTS[fault]}>
       {isPhotoGood ? (
-        <Button
+        <ActionButton
           compact
           variant="outline"
           icon="refresh"
@@ -27,10 +27,21 @@ export function FailureNotice({
           onPress={() => session.addPhoto(uri, purpose)}
         />
       ) : (
-        <Button compact variant="outline" icon="camera-outline" label="Retake" onPress={onRetake} />
+        <ActionButton
+          compact
+          variant="outline"
+          icon="camera-outline"
+          label="Retake"
+          onPress={onRetake}
+        />
       )}
       {text && (
-        <Button compact variant="outline" label="See its text" onPress={() => setShowsText(true)} />
+        <ActionButton
+          compact
+          variant="outline"
+          label="See its text"
+          onPress={() => setShowsText(true)}
+        />
       )}
       {showsText && <PackTextSheet text={text} onClose={() => setShowsText(false)} />}
     </Notice>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, IconTile, Notice, Row, Text } from '@/components/base';
+import { ActionButton, Panel, Column, IconTile, Notice, Row, Text } from '@/components/base';
 import { PermissionNotice } from '@/components/state';
 import { askForCamera, useCameraAccess } from '@/device/camera';
 import { useScanDraft } from '@/store/scanDraft';
@@ -43,7 +43,7 @@ export function LabelCapture() {
       {photos.length > 0 && hasText ? (
         <PhotoSummary onTakePhoto={takePhoto} />
       ) : (
-        <Card>
+        <Panel>
           <Row>
             <IconTile icon="scan-outline" />
             <Column gap="none" grow>
@@ -60,7 +60,7 @@ export function LabelCapture() {
           )}
           <Row wrap gap="sm">
             {hasCamera && (
-              <Button
+              <ActionButton
                 compact
                 variant="soft"
                 icon="camera"
@@ -69,7 +69,7 @@ export function LabelCapture() {
                 onPress={() => takePhoto('new')}
               />
             )}
-            <Button
+            <ActionButton
               compact
               variant="outline"
               label="Choose a photo"
@@ -77,7 +77,7 @@ export function LabelCapture() {
               onPress={() => addChosenPhoto('new')}
             />
           </Row>
-        </Card>
+        </Panel>
       )}
     </>
   );

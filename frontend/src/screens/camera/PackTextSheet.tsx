@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Button, Notice, Sheet, Text } from '@/components/base';
-import { LoadingState } from '@/components/state';
+import { ActionButton, Notice, Sheet, Text } from '@/components/base';
+import { LoadingView } from '@/components/state';
 import { session } from './session';
 
 interface PackTextSheetProps {
@@ -30,11 +30,15 @@ export function PackTextSheet({ text: given, onClose }: PackTextSheetProps) {
       onClose={onClose}
       footer={
         text ? (
-          <Button variant="outline" label="Put it all in the box" onPress={() => putInBox(text)} />
+          <ActionButton
+            variant="outline"
+            label="Put it all in the box"
+            onPress={() => putInBox(text)}
+          />
         ) : undefined
       }
     >
-      {text === undefined && <LoadingState />}
+      {text === undefined && <LoadingView />}
       {text === null && (
         <Notice
           tone="high"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { MAX_LABEL_PHOTOS } from '@porescore/core/joining';
-import { Button, Card, Column, Notice, Row, Text } from '@/components/base';
+import { ActionButton, Panel, Column, Notice, Row, Text } from '@/components/base';
 import { radii } from '@/theme';
 import { PackTextSheet } from './PackTextSheet';
 import type { PhotoPurpose } from './photoSession';
@@ -16,7 +16,7 @@ export function PhotoSummary({ onTakePhoto }: { onTakePhoto: (purpose: PhotoPurp
     (part) => MISSING[part],
   );
   return (
-    <Card>
+    <Panel>
       <Row>
         <Row gap="xs" aria-hidden>
           {photos.map(({ uri }) => (
@@ -42,7 +42,7 @@ export function PhotoSummary({ onTakePhoto }: { onTakePhoto: (purpose: PhotoPurp
       )}
       <Row wrap gap="sm">
         {photos.length < MAX_LABEL_PHOTOS && (
-          <Button
+          <ActionButton
             compact
             variant="soft"
             icon="add"
@@ -51,7 +51,7 @@ export function PhotoSummary({ onTakePhoto }: { onTakePhoto: (purpose: PhotoPurp
             onPress={() => onTakePhoto('more')}
           />
         )}
-        <Button
+        <ActionButton
           compact
           variant="outline"
           label="New photo"
@@ -60,14 +60,14 @@ export function PhotoSummary({ onTakePhoto }: { onTakePhoto: (purpose: PhotoPurp
         />
       </Row>
       <Row wrap gap="none" style={styles.links}>
-        <Button
+        <ActionButton
           compact
           variant="plain"
           label="See all the text"
           onPress={() => setShowsText(true)}
         />
         {replaced !== null && (
-          <Button
+          <ActionButton
             compact
             variant="plain"
             icon="arrow-undo-outline"
@@ -77,7 +77,7 @@ export function PhotoSummary({ onTakePhoto }: { onTakePhoto: (purpose: PhotoPurp
         )}
       </Row>
       {showsText && <PackTextSheet onClose={() => setShowsText(false)} />}
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, Card, Column, Row, Text } from '@/components/base';
+import { ActionButton, Panel, Column, Row, Text } from '@/components/base';
 import type { Progress } from '@/device/recognition';
 import { radii, themedStyles } from '@/theme';
 import { session } from './session';
@@ -10,7 +10,7 @@ export function ReadingProgress({ progress: { stage, fraction } }: { progress: P
   const styles = useStyles();
   const percent = Math.round(100 * fraction);
   return (
-    <Card>
+    <Panel>
       <Row>
         <Column gap="none" grow>
           <Text variant="strong" aria-live="polite">
@@ -20,7 +20,7 @@ export function ReadingProgress({ progress: { stage, fraction } }: { progress: P
             You can add the name and brand meanwhile.
           </Text>
         </Column>
-        <Button compact variant="outline" label="Cancel" onPress={session.cancel} />
+        <ActionButton compact variant="outline" label="Cancel" onPress={session.cancel} />
       </Row>
       <View
         accessible
@@ -33,7 +33,7 @@ export function ReadingProgress({ progress: { stage, fraction } }: { progress: P
       >
         <View style={[styles.bar, { width: `${Math.max(percent, 3)}%` }]} />
       </View>
-    </Card>
+    </Panel>
   );
 }
 

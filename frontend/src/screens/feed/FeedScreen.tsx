@@ -5,9 +5,9 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeed } from '@/api/community/posts';
 import { useIsOnline } from '@/api/online';
-import { Button, IconButton, Screen } from '@/components/base';
+import { ActionButton, IconButton, Screen } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
-import { EmptyState, OfflineBanner } from '@/components/state';
+import { EmptyView, OfflineBanner } from '@/components/state';
 import { PagedList } from '@/components/state/PagedList';
 import { RefreshButton } from '@/components/state/RefreshButton';
 import { spacing } from '@/theme';
@@ -63,7 +63,7 @@ export function FeedScreen() {
         header={!!feed.items?.length && <Disclaimer />}
         empty={
           <View style={styles.empty}>
-            <EmptyState
+            <EmptyView
               icon="people-outline"
               title="Follow people to see their finds"
               message="Their reviews, shares and public scans will appear here."
@@ -73,7 +73,7 @@ export function FeedScreen() {
         }
       />
       {hasNewPosts && !isAtTop && isOnline && (
-        <Button
+        <ActionButton
           compact
           icon="arrow-up"
           label="New posts"

@@ -1,6 +1,6 @@
 import type { Post } from '@porescore/core/contract/posts';
 import { useMe } from '@/api/account';
-import { Card } from '@/components/base';
+import { Panel } from '@/components/base';
 import { ReportButton } from '@/screens/moderation/ReportButton';
 import { OwnPostActions } from './OwnPostActions';
 import { PostBody } from './PostBody';
@@ -14,9 +14,9 @@ function PostCard({ post }: { post: Post }) {
     <ReportButton targetType={review ? 'review' : 'post'} targetId={review?.id ?? id} />
   );
   return (
-    <Card role="article">
+    <Panel role="article">
       <PostBody post={post} action={action} />
-    </Card>
+    </Panel>
   );
 }
 

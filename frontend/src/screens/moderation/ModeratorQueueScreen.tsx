@@ -3,7 +3,7 @@ import { useMe } from '@/api/account';
 import { useOpenReports } from '@/api/community/reports';
 import { Screen } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
-import { EmptyState, OfflineBanner } from '@/components/state';
+import { EmptyView, OfflineBanner } from '@/components/state';
 import { PagedList } from '@/components/state/PagedList';
 import { RefreshButton } from '@/components/state/RefreshButton';
 import { ReportCard } from './ReportCard';
@@ -17,7 +17,7 @@ export function ModeratorQueueScreen() {
   if (useMe().role === 'moderator') return <Queue />;
   return (
     <Screen title={TITLE}>
-      <EmptyState icon="lock-closed-outline" title="This is for moderators only" />
+      <EmptyView icon="lock-closed-outline" title="This is for moderators only" />
     </Screen>
   );
 }
@@ -40,7 +40,7 @@ function Queue() {
           </>
         }
         empty={
-          <EmptyState
+          <EmptyView
             icon="shield-checkmark-outline"
             title="No open reports"
             message="What members report will appear here."

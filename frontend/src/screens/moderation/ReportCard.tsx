@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useResolveReport } from '@/api/community/reports';
 import { messageOf } from '@/api/errors';
 import { useIsOnline } from '@/api/online';
-import { Button, Card, ConfirmDialog, Notice, Row, Text, toast } from '@/components/base';
+import { ActionButton, Panel, ConfirmDialog, Notice, Row, Text, toast } from '@/components/base';
 import { MemberRow } from '@/components/domain/MemberRow';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { timeAgo } from '@/lib/timeAgo';
@@ -38,7 +38,7 @@ export function ReportCard({ report }: { report: Report }) {
   }
 
   return (
-    <Card
+    <Panel
       role="article"
       title={`Reported ${name}`}
       accessory={
@@ -57,7 +57,7 @@ export function ReportCard({ report }: { report: Report }) {
             score={product}
             onPress={() => navigation.navigate('Product', { productId: product.id })}
           />
-          <Button
+          <ActionButton
             compact
             variant="soft"
             icon="create-outline"
@@ -68,7 +68,7 @@ export function ReportCard({ report }: { report: Report }) {
         </>
       )}
       <Row wrap gap="sm">
-        <Button
+        <ActionButton
           compact
           variant="outline"
           label="Dismiss"
@@ -77,7 +77,7 @@ export function ReportCard({ report }: { report: Report }) {
           style={styles.action}
           onPress={() => resolve('dismissed')}
         />
-        <Button
+        <ActionButton
           compact
           variant="danger"
           icon="eye-off-outline"
@@ -97,7 +97,7 @@ export function ReportCard({ report }: { report: Report }) {
         onConfirm={() => resolve('hidden')}
         onCancel={() => setIsAsking(false)}
       />
-    </Card>
+    </Panel>
   );
 }
 

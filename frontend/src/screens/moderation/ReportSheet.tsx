@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newReportSchema, type NewReport } from '@porescore/core/contract/moderation';
 import { useForm } from 'react-hook-form';
-import { useReport } from '@/api/community/reports';
+import { useSendReport } from '@/api/community/reports';
 import { useIsOnline } from '@/api/online';
-import { Button, FormField, toast } from '@/components/base';
+import { ActionButton, FormField, toast } from '@/components/base';
 import { DraftSheet } from '@/components/state/DraftSheet';
 import { SendNotice } from '@/components/state/SendNotice';
 import { showFailure } from '@/lib/formErrors';
@@ -20,7 +20,7 @@ const resolver = zodResolver(newReportSchema.pick({ reason: true }));
 
 export function ReportSheet({ initialReason = '', onClose, ...target }: ReportSheetProps) {
   const form = useForm({ resolver, defaultValues: { reason: initialReason } });
-  const report = useReport();
+  const report = useSendReport();
   const isOnline = useIsOnline();
 
   const submit = form.handleSubmit(({ reason }) =>
@@ -42,7 +42,12 @@ export function ReportSheet({ initialReason = '', onClose, ...target }: ReportSh
       hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label="Send report" busy={report.isPending} disabled={!isOnline} onPress={submit} />
+        <ActionButton
+          label="Send report"
+          busy={report.isPending}
+          disabled={!isOnline}
+          onPress={submit}
+        />
       }
     >
       <FormField

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { ContactsRefused } from '@/api/community/contacts';
 import { useIsOnline } from '@/api/online';
-import { Button, Notice, Text } from '@/components/base';
+import { ActionButton, Notice, Text } from '@/components/base';
 import { ErrorNotice, PermissionNotice } from '@/components/state';
 import { addressBook } from '@/device/contacts';
 
@@ -27,7 +27,7 @@ export function ContactMatch({ matches }: { matches: UseQueryResult<Person[]> })
       ) : (
         <ErrorNotice error={matches.error} />
       )}
-      <Button
+      <ActionButton
         compact
         variant="soft"
         icon="people-outline"

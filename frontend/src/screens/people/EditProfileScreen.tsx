@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useIsOnline } from '@/api/online';
-import { Button, Screen, toast } from '@/components/base';
+import { ActionButton, Screen, toast } from '@/components/base';
 import { DiscardGuard } from '@/components/state';
 import { SendNotice } from '@/components/state/SendNotice';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
@@ -27,7 +27,7 @@ export function EditProfileScreen() {
             onRetry={submit}
             offlineMessage="Saving your profile needs a connection."
           />
-          <Button label="Save" busy={isSaving} disabled={!isOnline} onPress={submit} />
+          <ActionButton label="Save" busy={isSaving} disabled={!isOnline} onPress={submit} />
         </>
       }
     >

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useContactMatches } from '@/api/community/contacts';
 import { usePeopleSearch, useSuggestions } from '@/api/community/people';
-import { Card, Field, Screen } from '@/components/base';
+import { Panel, Field, Screen } from '@/components/base';
 import { OfflineBanner, QueryStates } from '@/components/state';
 import { useSettled } from '@/hooks/useSettled';
 import { ContactMatch, NO_MATCHES } from './ContactMatch';
@@ -31,17 +31,17 @@ export function FindPeopleScreen() {
         <Results handle={wanted} />
       ) : (
         <>
-          <Card title="From your contacts">
+          <Panel title="From your contacts">
             {matches.data && <PeopleList people={matches.data} empty={NO_MATCHES} />}
             <ContactMatch matches={matches} />
-          </Card>
-          <Card title="Suggested">
+          </Panel>
+          <Panel title="Suggested">
             <QueryStates query={suggestions}>
               {(people) => (
                 <PeopleList people={people} empty="Nobody to suggest yet. Search by handle." />
               )}
             </QueryStates>
-          </Card>
+          </Panel>
         </>
       )}
     </Screen>
@@ -50,7 +50,7 @@ export function FindPeopleScreen() {
 
 function Results({ handle }: { handle: string }) {
   return (
-    <Card title="Results">
+    <Panel title="Results">
       <QueryStates query={usePeopleSearch(handle)}>
         {(people) => (
           <PeopleList
@@ -59,6 +59,6 @@ function Results({ handle }: { handle: string }) {
           />
         )}
       </QueryStates>
-    </Card>
+    </Panel>
   );
 }

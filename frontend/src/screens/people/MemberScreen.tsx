@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMe } from '@/api/account';
 import { isWithdrawn } from '@/api/community/cache';
-import { useBlock, useProfile } from '@/api/community/people';
+import { useBlock, useMemberProfile } from '@/api/community/people';
 import { useIsOnline } from '@/api/online';
-import { Button, ConfirmDialog, Screen, toast } from '@/components/base';
-import { EmptyState, ErrorNotice, QueryStates } from '@/components/state';
+import { ActionButton, ConfirmDialog, Screen, toast } from '@/components/base';
+import { EmptyView, ErrorNotice, QueryStates } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
 import { ReportSheet } from '@/screens/moderation/ReportSheet';
 import { spacing } from '@/theme';
@@ -21,7 +21,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
 }
 
 function OtherProfile({ memberId }: { memberId: string }) {
-  const profile = useProfile(memberId);
+  const profile = useMemberProfile(memberId);
   if (profile.data) {
     return (
       <ProfileLayout
@@ -36,7 +36,7 @@ function OtherProfile({ memberId }: { memberId: string }) {
   return (
     <Screen title="Profile">
       {isWithdrawn(profile.error) ? (
-        <EmptyState icon="person-outline" title="This profile is not available" />
+        <EmptyView icon="person-outline" title="This profile is not available" />
       ) : (
         <QueryStates query={profile}>{() => null}</QueryStates>
       )}
@@ -68,8 +68,8 @@ function SafetyActions({ member: { id, handle } }: { member: Profile }) {
 
   return (
     <>
-      <Button {...look} label="Report" onPress={() => setOpen('report')} />
-      <Button {...look} label="Block" onPress={() => setOpen('block')} />
+      <ActionButton {...look} label="Report" onPress={() => setOpen('report')} />
+      <ActionButton {...look} label="Block" onPress={() => setOpen('block')} />
       {open === 'report' && <ReportSheet targetType="user" targetId={id} onClose={close} />}
       <ConfirmDialog
         destructive

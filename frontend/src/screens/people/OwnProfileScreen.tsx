@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useMe } from '@/api/account';
-import { refreshProfiles, useProfile } from '@/api/community/people';
+import { refreshProfiles, useMemberProfile } from '@/api/community/people';
 import { useWaitingWrites } from '@/api/sync';
 import { IconButton, MenuRow } from '@/components/base';
 import { MenuCard } from '@/components/base/MenuCard';
@@ -10,7 +10,7 @@ import { ProfileLayout } from './ProfileLayout';
 export function OwnProfileScreen() {
   const navigation = useNavigation();
   const { id, handle, displayName, avatarUrl, role } = useMe();
-  const profile = useProfile(id);
+  const profile = useMemberProfile(id);
   const isSending = useWaitingWrites() > 0;
 
   // Routines, favourites and scans change on the server only once the queue has been sent.

@@ -4,9 +4,9 @@ import { useMe } from '@/api/account';
 import { mediaUri } from '@/api/community/photos';
 import {
   Avatar,
-  Button,
-  Card,
-  Chip,
+  ActionButton,
+  Panel,
+  ChoiceChip,
   Column,
   FieldError,
   FormField,
@@ -32,7 +32,7 @@ const CONCERN_NAMES: Record<(typeof SKIN_CONCERNS)[number], string> = {
 export function ProfileFields({ form }: { form: ProfileForm }) {
   return (
     <>
-      <Card gap="lg">
+      <Panel gap="lg">
         <AvatarInput form={form} />
         <FormField
           control={form.control}
@@ -52,7 +52,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
           autoComplete="name"
           enterKeyHint="done"
         />
-      </Card>
+      </Panel>
       <ConcernsInput form={form} />
     </>
   );
@@ -70,7 +70,7 @@ function AvatarInput({ form: { control } }: { form: ProfileForm }) {
       <Row gap="lg">
         <Avatar name={name || '@'} source={shown} size={72} />
         <Row wrap grow gap="xs">
-          <Button
+          <ActionButton
             compact
             variant="soft"
             label={shown ? 'Change photo' : 'Add a photo'}
@@ -78,7 +78,7 @@ function AvatarInput({ form: { control } }: { form: ProfileForm }) {
             onPress={() => pick({ limit: 1, longestSide: AVATAR_SIDE, square: true })}
           />
           {shown && (
-            <Button
+            <ActionButton
               compact
               variant="plain"
               label="Remove"
@@ -96,7 +96,7 @@ function AvatarInput({ form: { control } }: { form: ProfileForm }) {
 function ConcernsInput({ form: { control } }: { form: ProfileForm }) {
   const { value, onChange } = useController({ control, name: 'concerns' }).field;
   return (
-    <Card title="Skin concerns">
+    <Panel title="Skin concerns">
       <Text variant="caption" color="secondary">
         Optional. Other members never see these, and they do not change any score.
       </Text>
@@ -104,7 +104,7 @@ function ConcernsInput({ form: { control } }: { form: ProfileForm }) {
         {SKIN_CONCERNS.map((concern) => {
           const selected = value.includes(concern);
           return (
-            <Chip
+            <ChoiceChip
               key={concern}
               role="checkbox"
               label={CONCERN_NAMES[concern]}
@@ -116,6 +116,6 @@ function ConcernsInput({ form: { control } }: { form: ProfileForm }) {
           );
         })}
       </Row>
-    </Card>
+    </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import type { Member } from '@porescore/core/contract/members';
 import type { Profile } from '@porescore/core/contract/people';
 import { View } from 'react-native';
-import { Card, Column, Row, Text } from '@/components/base';
+import { Panel, Column, Row, Text } from '@/components/base';
 import { HiddenLabel } from '@/components/domain/HiddenLabel';
 import { MemberAvatar } from '@/components/domain/MemberRow';
 import { spacing, themedStyles } from '@/theme';
@@ -23,14 +23,14 @@ export function ProfileHeader({ member, profile }: { member: Member; profile?: P
         </Column>
       </Row>
       {profile?.hidden && <HiddenLabel />}
-      <Card gap="none" style={styles.counts}>
+      <Panel gap="none" style={styles.counts}>
         <Count
           value={profile?.followerCount}
           label={profile?.followerCount === 1 ? 'Follower' : 'Followers'}
         />
         <View style={styles.divider} />
         <Count value={profile?.followingCount} label="Following" />
-      </Card>
+      </Panel>
     </>
   );
 }

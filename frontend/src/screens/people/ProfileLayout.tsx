@@ -1,6 +1,6 @@
 import type { Member } from '@porescore/core/contract/members';
 import { useContext, type ReactNode } from 'react';
-import type { useProfile } from '@/api/community/people';
+import type { useMemberProfile } from '@/api/community/people';
 import { useMemberPosts } from '@/api/community/posts';
 import { useIsOnline } from '@/api/online';
 import { Screen, Text } from '@/components/base';
@@ -14,7 +14,7 @@ import { ProfileSections } from './ProfileSections';
 
 interface ProfileLayoutProps {
   member: Member;
-  profile: ReturnType<typeof useProfile>;
+  profile: ReturnType<typeof useMemberProfile>;
   actions: ReactNode;
   /** What the viewer can do, under the counts. */
   children: ReactNode;

@@ -5,7 +5,7 @@ import { SLOT_NAMES, SLOTS, type Slot } from '@porescore/core/shelf';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMe } from '@/api/account';
-import { Card, Column, Icon, Pill, Row, Segments, Text } from '@/components/base';
+import { Panel, Column, Icon, Pill, Row, Segments, Text } from '@/components/base';
 import { HiddenLabel } from '@/components/domain/HiddenLabel';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { timeAgo } from '@/lib/timeAgo';
@@ -32,7 +32,7 @@ export function ProfileSections({ profile }: { profile: Profile }) {
     );
   return (
     <>
-      <Card title="Routines" accessory={audience(me.routinePublic)}>
+      <Panel title="Routines" accessory={audience(me.routinePublic)}>
         {routines ? (
           <>
             <Segments label="Routine" options={SLOT_OPTIONS} value={slot} onChange={setSlot} />
@@ -45,13 +45,13 @@ export function ProfileSections({ profile }: { profile: Profile }) {
         ) : (
           <FollowersOnly what="routines" />
         )}
-      </Card>
-      <Card title="Favourites">
+      </Panel>
+      <Panel title="Favourites">
         <Products products={favourites} empty="No favourites yet." />
-      </Card>
-      <Card title="Recent scans" accessory={audience(me.scansPublic)}>
+      </Panel>
+      <Panel title="Recent scans" accessory={audience(me.scansPublic)}>
         {scans ? <Scans scans={scans} isOwn={isOwn} /> : <FollowersOnly what="scans" />}
-      </Card>
+      </Panel>
     </>
   );
 }

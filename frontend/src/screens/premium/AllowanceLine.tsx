@@ -2,7 +2,7 @@ import { FREE_SCANS } from '@porescore/core/allowance';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useScanAllowance } from '@/api/scans';
-import { Button, Column, Icon, Row, Text } from '@/components/base';
+import { ActionButton, Column, Icon, Row, Text } from '@/components/base';
 import { describeNextScan } from './wording';
 
 export function AllowanceLine() {
@@ -32,7 +32,7 @@ export function AllowanceLine() {
           </Text>
         )}
       </Column>
-      <Button
+      <ActionButton
         compact
         variant="soft"
         icon="sparkles"

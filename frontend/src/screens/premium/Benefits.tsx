@@ -1,4 +1,4 @@
-import { Card, Column, IconTile, Row, Text } from '@/components/base';
+import { Panel, Column, IconTile, Row, Text } from '@/components/base';
 import { SchemeContext } from '@/theme';
 
 const BENEFITS = [
@@ -17,7 +17,7 @@ const BENEFITS = [
 export function Benefits() {
   return (
     <SchemeContext value="light">
-      <Card gap="lg">
+      <Panel gap="lg">
         {BENEFITS.map(({ icon, title, detail }) => (
           <Row key={title}>
             <IconTile icon={icon} />
@@ -29,7 +29,7 @@ export function Benefits() {
             </Column>
           </Row>
         ))}
-      </Card>
+      </Panel>
     </SchemeContext>
   );
 }

@@ -2,8 +2,8 @@ import { findNote } from '@porescore/core/contract/notes';
 import { useNavigation } from '@react-navigation/native';
 import { useNotes } from '@/api/premium/notes';
 import { useHasPremium } from '@/api/premium/standing';
-import { Button, Column, Notice, Text } from '@/components/base';
-import { ErrorNotice, LoadingState } from '@/components/state';
+import { ActionButton, Column, Notice, Text } from '@/components/base';
+import { ErrorNotice, LoadingView } from '@/components/state';
 
 interface IngredientNoteProps {
   ingredientId: string;
@@ -25,7 +25,13 @@ export function IngredientNote({ ingredientId, onLeave }: IngredientNoteProps) {
       title="Notes come with Premium"
       message="A note explains what an ingredient is and what it does in a product. Ratings and their sources are always free."
     >
-      <Button compact variant="outline" icon="sparkles" label="See Premium" onPress={openPaywall} />
+      <ActionButton
+        compact
+        variant="outline"
+        icon="sparkles"
+        label="See Premium"
+        onPress={openPaywall}
+      />
     </Notice>
   );
 }
@@ -36,7 +42,7 @@ function Note({ ingredientId }: Pick<IngredientNoteProps, 'ingredientId'>) {
     return error && !isFetching ? (
       <ErrorNotice error={error} onRetry={() => void refetch()} />
     ) : (
-      <LoadingState label="Loading the note" />
+      <LoadingView label="Loading the note" />
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { openPage } from '@/api/pages';
-import { Button, Notice } from '@/components/base';
+import { ActionButton, Notice } from '@/components/base';
 import type { Offer } from '@/device/billing';
 import { SchemeContext } from '@/theme';
 import type { Checkout } from './useCheckout';
@@ -21,7 +21,7 @@ export function PaywallFooter(props: PaywallFooterProps) {
         <SchemeContext value="light">
           <Notice {...OUTCOME_WORDS[outcome]}>
             {outcome === 'refused' && (
-              <Button
+              <ActionButton
                 compact
                 role="link"
                 variant="outline"
@@ -39,13 +39,13 @@ export function PaywallFooter(props: PaywallFooterProps) {
 
 function MainAction({ checkout, offer, hasPremium, onContinue }: PaywallFooterProps) {
   const { outcome, running } = checkout;
-  if (hasPremium) return <Button label="Continue" onPress={onContinue} />;
+  if (hasPremium) return <ActionButton label="Continue" onPress={onContinue} />;
   if (outcome === 'unconfirmed' || outcome === 'unreachable') {
-    return <Button icon="refresh" label="Retry" busy={!!running} onPress={checkout.retry} />;
+    return <ActionButton icon="refresh" label="Retry" busy={!!running} onPress={checkout.retry} />;
   }
   if (!offer) return null;
   return (
-    <Button
+    <ActionButton
       label={`Subscribe for ${offer.price} a ${PLAN_WORDS[offer.plan].period}`}
       busy={running === 'buy'}
       disabled={!!running}

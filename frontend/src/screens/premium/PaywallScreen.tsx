@@ -7,8 +7,8 @@ import { openPage } from '@/api/pages';
 import { useShop } from '@/api/premium/shop';
 import { useHasPremium } from '@/api/premium/standing';
 import { useScanAllowance } from '@/api/scans';
-import { Button, Column, Notice, Pill, Row, Screen, Text, toast } from '@/components/base';
-import { LoadingState } from '@/components/state';
+import { ActionButton, Column, Notice, Pill, Row, Screen, Text, toast } from '@/components/base';
+import { LoadingView } from '@/components/state';
 import type { Offer } from '@/device/billing';
 import type { ScreenProps } from '@/navigation/types';
 import { gradients, SchemeContext, spacing } from '@/theme';
@@ -54,7 +54,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
                 <Pill large tone="caution" icon="flask-outline" label={TEST_PURCHASE} />
               </View>
             )}
-            <Button
+            <ActionButton
               variant="plain"
               label="Cancel"
               style={styles.cancel}
@@ -81,7 +81,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
         <Row wrap gap="none" style={styles.links}>
           {shop && !hasPremium && (
-            <Button
+            <ActionButton
               compact
               variant="plain"
               label="Restore purchases"
@@ -90,14 +90,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
               onPress={checkout.restore}
             />
           )}
-          <Button
+          <ActionButton
             compact
             role="link"
             variant="plain"
             label="Terms"
             onPress={() => openPage('terms')}
           />
-          <Button
+          <ActionButton
             compact
             role="link"
             variant="plain"
@@ -148,13 +148,13 @@ function NoOffers({ query }: { query: ReturnType<typeof useShop> }) {
       />
     );
   }
-  if (query.isFetching) return <LoadingState label="Loading prices" />;
+  if (query.isFetching) return <LoadingView label="Loading prices" />;
   const words = query.error
     ? OUTCOME_WORDS.unreachable
     : { title: 'No prices yet', message: 'The store did not send its prices. Try again shortly.' };
   return (
     <Notice tone="caution" {...words}>
-      <Button
+      <ActionButton
         compact
         variant="outline"
         icon="refresh"

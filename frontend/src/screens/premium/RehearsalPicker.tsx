@@ -1,4 +1,4 @@
-import { Card, Chip, Row, Text } from '@/components/base';
+import { Panel, ChoiceChip, Row, Text } from '@/components/base';
 import { REHEARSALS, type Rehearsal } from '@/device/billing';
 
 const LABELS: Record<Rehearsal, string> = {
@@ -18,13 +18,13 @@ interface RehearsalPickerProps {
 
 export function RehearsalPicker({ chosen, onChoose }: RehearsalPickerProps) {
   return (
-    <Card title="Test store">
+    <Panel title="Test store">
       <Text variant="caption" color="secondary">
         This server accepts test purchases. Choose how the next one turns out.
       </Text>
       <Row wrap gap="sm" role="radiogroup" aria-label="Outcome to act out">
         {REHEARSALS.map((rehearsal) => (
-          <Chip
+          <ChoiceChip
             key={rehearsal}
             label={LABELS[rehearsal]}
             selected={rehearsal === chosen}
@@ -32,6 +32,6 @@ export function RehearsalPicker({ chosen, onChoose }: RehearsalPickerProps) {
           />
         ))}
       </Row>
-    </Card>
+    </Panel>
   );
 }

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { Linking } from 'react-native';
 import { useSubscription } from '@/api/premium/standing';
-import { Card, MenuRow, Notice, Pill, Text } from '@/components/base';
+import { Panel, MenuRow, Notice, Pill, Text } from '@/components/base';
 import { formatDate } from '@/lib/dates';
 import { FREE_PLAN, PLAN_WORDS, STORE_NAMES, TEST_PURCHASE } from './wording';
 
@@ -38,7 +38,7 @@ export function SubscriptionSection() {
   const subscription = useSubscription();
   const { status, store, environment } = subscription;
   return (
-    <Card title="Subscription" accessory={<Pill large {...STATUS_PILLS[status]} />}>
+    <Panel title="Subscription" accessory={<Pill large {...STATUS_PILLS[status]} />}>
       <Text>{describe(subscription)}</Text>
       {environment && environment !== 'production' && (
         <Text variant="caption" color="secondary">
@@ -70,6 +70,6 @@ export function SubscriptionSection() {
           onPress={() => navigation.navigate('Paywall', { reason: 'settings' })}
         />
       )}
-    </Card>
+    </Panel>
   );
 }

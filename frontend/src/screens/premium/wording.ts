@@ -1,7 +1,7 @@
 import { FREE_SCANS, WINDOW_DAYS, type Allowance } from '@porescore/core/allowance';
 import type { Plan } from '@porescore/core/premium';
 import type { PurchaseOutcome } from '@/api/premium/purchases';
-import type { IconName, Tone } from '@/theme';
+import type { GlyphName, Tone } from '@/theme';
 
 export const PLAN_WORDS: Record<Plan, { name: string; period: string }> = {
   monthly: { name: 'Monthly', period: 'month' },
@@ -23,7 +23,7 @@ export function describeNextScan({ nextAt }: Allowance): string | undefined {
 
 interface OutcomeWords {
   tone: Tone;
-  icon?: IconName;
+  icon?: GlyphName;
   title: string;
   message: string;
 }

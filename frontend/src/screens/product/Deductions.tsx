@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { LabelResult } from '@porescore/core/reading';
 import { listDeductions } from '@porescore/core/score';
 import { describeDeduction, describeRating, ordinal } from '@porescore/core/wording';
-import { Card, Column, Divider, Pill, Row, Text, Touchable } from '@/components/base';
+import { Panel, Column, Divider, Pill, Row, Text, Touchable } from '@/components/base';
 import { toneOf } from '@/lib/labels';
 import { spacing } from '@/theme';
 import type { Place } from './IngredientLists';
@@ -19,7 +19,7 @@ export function Deductions({ reading: { ingredients, poreScore }, onOpen }: Dedu
   const lost = deductions.reduce((sum, { points }) => sum + points, 0);
 
   return (
-    <Card title={isScored ? 'What lowers the score' : 'Flagged ingredients'}>
+    <Panel title={isScored ? 'What lowers the score' : 'Flagged ingredients'}>
       {deductions.map((deduction) => {
         const { item, position, rating, weight, points } = deduction;
         return (
@@ -58,7 +58,7 @@ export function Deductions({ reading: { ingredients, poreScore }, onOpen }: Dedu
           </Row>
         </>
       )}
-    </Card>
+    </Panel>
   );
 }
 

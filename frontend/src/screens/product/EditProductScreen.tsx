@@ -9,10 +9,10 @@ import { useMe } from '@/api/account';
 import { useLabelReader } from '@/api/ingredients';
 import { useEditProduct, useProduct } from '@/api/products';
 import { useScanAllowance } from '@/api/scans';
-import { Button, Card, FormField, Notice, Screen, toast } from '@/components/base';
+import { ActionButton, Panel, FormField, Notice, Screen, toast } from '@/components/base';
 import { CategorySegments } from '@/components/domain/CategorySegments';
 import { LabelInput } from '@/components/domain/LabelInput';
-import { DiscardGuard, EmptyState, FormFailure, OfflineBanner } from '@/components/state';
+import { DiscardGuard, EmptyView, FormFailure, OfflineBanner } from '@/components/state';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { isScanLimit, showFailure } from '@/lib/formErrors';
 import { problemWith } from '@/lib/labels';
@@ -78,12 +78,12 @@ function ProductForm({ product, reader }: { product: Product; reader: LabelReade
           {usesScan && (
             <Notice message="This is a new list to score, so saving it counts as a scan." />
           )}
-          <Button label="Save changes" busy={isPending} onPress={submit} />
+          <ActionButton label="Save changes" busy={isPending} onPress={submit} />
         </>
       }
     >
       <OfflineBanner message="A product is shared, so changing it needs a connection." />
-      <Card>
+      <Panel>
         <CategorySegments value={category.value} onChange={category.onChange} />
         <FormField control={control} name="name" label="Product name" autoCapitalize="words" />
         <FormField control={control} name="brand" label="Brand" autoCapitalize="words" />
@@ -95,7 +95,7 @@ function ProductForm({ product, reader }: { product: Product; reader: LabelReade
           onChangeText={setText}
           onChooseList={(list) => choices.onChange({ ...choices.value, list })}
         />
-      </Card>
+      </Panel>
       <DiscardGuard active={form.formState.isDirty && !isSuccess} />
     </Screen>
   );
@@ -108,7 +108,7 @@ export function EditProductScreen({ route }: ScreenProps<'EditProduct'>) {
   if (query.data.canEdit) return <ProductForm product={query.data} reader={reader} />;
   return (
     <Screen title={TITLE}>
-      <EmptyState
+      <EmptyView
         icon="lock-closed-outline"
         title="You cannot edit this product"
         message="Only the member who added it, or a moderator, can. If it is wrong, report it from its page."

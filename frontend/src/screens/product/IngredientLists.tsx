@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import type { LabelResult, ReadItem } from '@porescore/core/reading';
-import { Button, Card, Column, Pill, Text } from '@/components/base';
+import { ActionButton, Panel, Column, Pill, Text } from '@/components/base';
 import { isUnread } from '@/lib/labels';
 import { IngredientRow } from './IngredientRow';
 
@@ -24,7 +24,7 @@ function ListCard(props: ListOptions & { title: string; note?: string; places: P
   const [shown, setShown] = useState(firstRows);
   if (places.length === 0) return null;
   return (
-    <Card
+    <Panel
       role="region"
       aria-label={title}
       gap="sm"
@@ -42,14 +42,14 @@ function ListCard(props: ListOptions & { title: string; note?: string; places: P
         ))}
       </Column>
       {places.length > shown && (
-        <Button
+        <ActionButton
           compact
           variant="soft"
           label={`Show ${Math.min(places.length - shown, ROWS_AT_ONCE)} more`}
           onPress={() => setShown(shown + ROWS_AT_ONCE)}
         />
       )}
-    </Card>
+    </Panel>
   );
 }
 

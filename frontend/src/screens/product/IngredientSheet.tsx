@@ -3,7 +3,7 @@ import type { LabelReader, LabelResult } from '@porescore/core/reading';
 import { isFlagged, listDeductions, SCORE_RULES } from '@porescore/core/score';
 import { countOf, describeDeduction, describeRating, ordinal } from '@porescore/core/wording';
 import { useIngredientTable } from '@/api/ingredients';
-import { Button, Column, Pill, Row, Sheet, Text } from '@/components/base';
+import { ActionButton, Column, Pill, Row, Sheet, Text } from '@/components/base';
 import { isFixable, isRenamed, toneOf } from '@/lib/labels';
 import { IngredientNote } from '@/screens/premium/IngredientNote';
 import { EVIDENCE_MEANINGS } from './evidence';
@@ -28,7 +28,7 @@ function Sources({ ingredientId }: { ingredientId: string }) {
   if (sources.length === 0) return null;
   return (
     <Column gap="sm">
-      <Button
+      <ActionButton
         compact
         variant="outline"
         icon={isOpen ? 'chevron-up' : 'book-outline'}

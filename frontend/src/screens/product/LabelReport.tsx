@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import type { Product } from '@porescore/core/contract/products';
 import type { LabelReader, LabelResult } from '@porescore/core/reading';
-import { Card, MenuRow, Screen } from '@/components/base';
+import { Panel, MenuRow, Screen } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ListChooser } from '@/components/domain/ListChooser';
 import { useProductNaming } from '@/components/domain/useProductNaming';
@@ -74,13 +74,13 @@ export function LabelReport(props: LabelReportProps) {
             onOpen={setOpened}
           />
           {props.children}
-          <Card style={{ paddingVertical: spacing.xs }}>
+          <Panel style={{ paddingVertical: spacing.xs }}>
             <MenuRow
               icon="calculator-outline"
               label="How the score works"
               onPress={() => navigation.navigate('Method')}
             />
-          </Card>
+          </Panel>
         </>
       )}
       <Disclaimer />

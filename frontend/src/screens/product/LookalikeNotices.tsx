@@ -1,6 +1,6 @@
 import type { LabelResult } from '@porescore/core/reading';
 import { describeRating } from '@porescore/core/wording';
-import { Button, Notice } from '@/components/base';
+import { ActionButton, Notice } from '@/components/base';
 import { flaggedLookalike } from '@/lib/labels';
 import type { Place } from './IngredientLists';
 
@@ -22,7 +22,7 @@ export function LookalikeNotices({ reading, onOpen }: LookalikeNoticesProps) {
         title="An unread word resembles a flagged one"
         message={`“${item.text}” is close to ${lookalike.inciName}, ${describeRating(lookalike)}. It is not counted.`}
       >
-        <Button
+        <ActionButton
           compact
           variant="outline"
           label="Check this word"

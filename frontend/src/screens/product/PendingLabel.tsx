@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 import { loadLabelReader } from '@/api/ingredients';
 import { Screen } from '@/components/base';
-import { LoadingState, QueryStates } from '@/components/state';
+import { LoadingView, QueryStates } from '@/components/state';
 
 interface PendingLabelProps {
   title: string;
@@ -18,7 +18,7 @@ export function PendingLabel({ title, query }: PendingLabelProps) {
   });
   return (
     <Screen title={title}>
-      <QueryStates query={query.data ? table : query}>{() => <LoadingState />}</QueryStates>
+      <QueryStates query={query.data ? table : query}>{() => <LoadingView />}</QueryStates>
     </Screen>
   );
 }

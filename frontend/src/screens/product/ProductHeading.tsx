@@ -1,5 +1,5 @@
 import type { Product } from '@porescore/core/contract/products';
-import { Button, Column, IconTile, Pill, Row, Text } from '@/components/base';
+import { ActionButton, Column, IconTile, Pill, Row, Text } from '@/components/base';
 import { CATEGORY_LOOKS, productTitle } from '@/lib/appearance';
 
 interface ProductHeadingProps {
@@ -25,7 +25,9 @@ export function ProductHeading({ product, waiting, onName }: ProductHeadingProps
           {product.hidden && <Pill icon="eye-off-outline" label="Hidden" />}
         </Row>
       </Column>
-      {product.name === null && <Button compact variant="soft" label="Name it" onPress={onName} />}
+      {product.name === null && (
+        <ActionButton compact variant="soft" label="Name it" onPress={onName} />
+      )}
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { LabelResult } from '@porescore/core/reading';
 import { countFlags } from '@porescore/core/score';
 import { BAND_NAMES, countOf, NO_SCORE_MESSAGES, NOT_ENOUGH_DATA } from '@porescore/core/wording';
-import { Card, Column, IconTile, Pill, Row, Text } from '@/components/base';
+import { Panel, Column, IconTile, Pill, Row, Text } from '@/components/base';
 import { ScoreRing } from '@/components/chart/ScoreRing';
 import { FlagPill } from '@/components/domain/ScorePill';
 import { BAND_ICONS } from '@/lib/appearance';
@@ -19,7 +19,7 @@ export function Verdict({ reading }: { reading: LabelResult }) {
   const { poreScore, band } = reading;
   const flagCount = countFlags(reading.ingredients);
   return (
-    <Card role="region" aria-label="Verdict" style={styles.card}>
+    <Panel role="region" aria-label="Verdict" style={styles.card}>
       {poreScore !== null && band ? (
         <ScoreRing poreScore={poreScore} band={band} />
       ) : (
@@ -44,7 +44,7 @@ export function Verdict({ reading }: { reading: LabelResult }) {
           {describeRecognition(reading)}
         </Text>
       </Column>
-    </Card>
+    </Panel>
   );
 }
 

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { LabelReader, ReadItem } from '@porescore/core/reading';
 import { isFlagged } from '@porescore/core/score';
 import { describeRating } from '@porescore/core/wording';
-import { Button, Column, Field, MenuRow, Text } from '@/components/base';
+import { ActionButton, Column, Field, MenuRow, Text } from '@/components/base';
 
 const MOST_NAMES = 6;
 
@@ -49,7 +49,7 @@ export function WordFixer({ item, reader, onChoose }: WordFixerProps) {
         />
       ))}
       {item.chosen && (
-        <Button
+        <ActionButton
           variant="soft"
           icon="arrow-undo-outline"
           label="Undo my change"
@@ -57,7 +57,7 @@ export function WordFixer({ item, reader, onChoose }: WordFixerProps) {
         />
       )}
       {item.corrected && !item.chosen && (
-        <Button
+        <ActionButton
           variant="soft"
           icon="arrow-undo-outline"
           label="Undo the repair"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/api/online';
-import { Button, Column, Row, Text } from '@/components/base';
+import { ActionButton, Column, Row, Text } from '@/components/base';
 import type { ProductActionProps } from '@/components/domain/productActions';
 import { ReportSheet } from '@/screens/moderation/ReportSheet';
 import { ShareSheet } from './ShareSheet';
@@ -26,16 +26,16 @@ export function CommunityActions({ product, score, scanId, ensureNamed }: Produc
   return (
     <Column gap="sm">
       <Row wrap gap="sm">
-        <Button
+        <ActionButton
           {...look}
           icon="star-outline"
           label="Write review"
           disabled={!isOnline}
           onPress={review}
         />
-        <Button {...look} icon="share-outline" label="Share" onPress={share} />
+        <ActionButton {...look} icon="share-outline" label="Share" onPress={share} />
         {!scanId && product.name !== null && (
-          <Button
+          <ActionButton
             {...look}
             label="Report"
             disabled={!isOnline}

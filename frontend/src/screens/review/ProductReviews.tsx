@@ -3,12 +3,12 @@ import { countOf } from '@porescore/core/wording';
 import { useMe } from '@/api/account';
 import { useProductCommunity, useReviews } from '@/api/community/reviews';
 import { useIsOnline } from '@/api/online';
-import { Button, Card, Column, Divider, Icon, Row, Text } from '@/components/base';
+import { ActionButton, Panel, Column, Divider, Icon, Row, Text } from '@/components/base';
 import { HiddenLabel } from '@/components/domain/HiddenLabel';
 import { MemberRow } from '@/components/domain/MemberRow';
 import { ReviewContent } from '@/components/domain/ReviewContent';
 import { Stars } from '@/components/domain/Stars';
-import { ErrorNotice, LoadingState, OfflineBanner } from '@/components/state';
+import { ErrorNotice, LoadingView, OfflineBanner } from '@/components/state';
 import { timeAgo } from '@/lib/timeAgo';
 import { OwnPostActions } from '@/screens/feed/OwnPostActions';
 import { ReportButton } from '@/screens/moderation/ReportButton';
@@ -25,7 +25,7 @@ export function ProductReviews({ productId }: { productId: string }) {
   }
 
   return (
-    <Card title="Reviews" gap="lg">
+    <Panel title="Reviews" gap="lg">
       {community.data && <Summary {...community.data} />}
       <OfflineBanner
         message={reviews.items ? 'Newer reviews may be missing.' : 'Reviews need a connection.'}
@@ -33,10 +33,10 @@ export function ProductReviews({ productId }: { productId: string }) {
       {reviews.items?.map((review) => (
         <ReviewRow key={review.id} review={review} />
       ))}
-      {!reviews.items && reviews.isFetching && <LoadingState label="Loading reviews" />}
+      {!reviews.items && reviews.isFetching && <LoadingView label="Loading reviews" />}
       {isOnline && !reviews.isFetching && <ErrorNotice error={error} onRetry={retry} />}
       {reviews.hasMore && !reviews.error && (
-        <Button
+        <ActionButton
           compact
           variant="soft"
           label="More reviews"
@@ -44,7 +44,7 @@ export function ProductReviews({ productId }: { productId: string }) {
           onPress={reviews.loadMore}
         />
       )}
-    </Card>
+    </Panel>
   );
 }
 

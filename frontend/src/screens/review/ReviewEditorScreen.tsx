@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useProductCommunity } from '@/api/community/reviews';
 import { useProduct } from '@/api/products';
 import { Screen } from '@/components/base';
-import { ErrorState, LoadingState } from '@/components/state';
+import { FailureView, LoadingView } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
 import { ReviewForm } from './ReviewForm';
 
@@ -22,7 +22,7 @@ export function ReviewEditorScreen({ route }: ScreenProps<'ReviewEditor'>) {
   const retry = () => void Promise.all([product.refetch(), community.refetch()]);
   return (
     <Screen title="Review">
-      {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+      {error ? <FailureView error={error} onRetry={retry} /> : <LoadingView />}
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ import { mediaUri, type DraftPhoto } from '@/api/community/photos';
 import { useSaveReview } from '@/api/community/reviews';
 import { useIsOnline } from '@/api/online';
 import {
-  Button,
-  Card,
+  ActionButton,
+  Panel,
   Column,
   FormField,
   IconTile,
@@ -74,7 +74,7 @@ export function ReviewForm({ product, existing }: ReviewFormProps) {
             onRetry={submit}
             offlineMessage="Your draft stays here. Posting needs a connection."
           />
-          <Button
+          <ActionButton
             label={existing ? 'Save changes' : 'Post review'}
             busy={save.isPending}
             disabled={!isOnline}
@@ -96,7 +96,7 @@ export function ReviewForm({ product, existing }: ReviewFormProps) {
         <Notice message="You have already reviewed this product, so this is that review." />
       )}
       {existing?.hidden && <HiddenLabel />}
-      <Card gap="lg">
+      <Panel gap="lg">
         <Controller
           control={control}
           name="rating"
@@ -124,7 +124,7 @@ export function ReviewForm({ product, existing }: ReviewFormProps) {
           name="photos"
           render={({ field }) => <PhotosInput photos={field.value} onChange={field.onChange} />}
         />
-      </Card>
+      </Panel>
       <Text variant="caption" color="secondary" centered>
         Every member can read your review and see its photos.
       </Text>

@@ -6,7 +6,7 @@ import type Svg from 'react-native-svg';
 import { z } from 'zod';
 import { useShareProduct } from '@/api/community/posts';
 import { useIsOnline } from '@/api/online';
-import { Button, FormField, Notice, toast } from '@/components/base';
+import { ActionButton, FormField, Notice, toast } from '@/components/base';
 import type { ProductActionProps } from '@/components/domain/productActions';
 import { DraftSheet } from '@/components/state/DraftSheet';
 import { SendNotice } from '@/components/state/SendNotice';
@@ -52,7 +52,7 @@ export function ShareSheet({ product, score, onClose }: ShareSheetProps) {
       hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
+        <ActionButton
           label="Post to community"
           busy={post.isPending}
           disabled={!isOnline}
@@ -61,7 +61,7 @@ export function ShareSheet({ product, score, onClose }: ShareSheetProps) {
       }
     >
       <SharePicture ref={picture} product={product} score={score} />
-      <Button
+      <ActionButton
         compact
         variant="outline"
         icon="share-outline"

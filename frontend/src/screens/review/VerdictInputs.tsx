@@ -1,7 +1,7 @@
 import { WORKED_ANSWERS, type Review } from '@porescore/core/contract/reviews';
 import { countOf } from '@porescore/core/wording';
 import type { ReactNode } from 'react';
-import { Chip, Column, FieldError, Icon, Row, Text, Touchable } from '@/components/base';
+import { ChoiceChip, Column, FieldError, Icon, Row, Text, Touchable } from '@/components/base';
 import { STAR_VALUES } from '@/components/domain/Stars';
 import { spacing } from '@/theme';
 
@@ -49,7 +49,7 @@ export function WorkedInput({ value, onChange, error }: InputProps<Review['worke
   return (
     <Question label="Did it work for you?" error={error}>
       {WORKED_ANSWERS.map((answer) => (
-        <Chip
+        <ChoiceChip
           key={answer}
           label={ANSWER_NAMES[answer]}
           selected={answer === value}

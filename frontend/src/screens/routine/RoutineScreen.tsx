@@ -5,9 +5,9 @@ import { RefreshControl, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { MAX_STEPS, SLOT_NAMES, slotFullMessage, SLOTS, type Slot } from '@porescore/core/shelf';
 import { useShelf } from '@/api/shelf';
-import { Button, Notice, Screen, Segments, Text } from '@/components/base';
+import { ActionButton, Notice, Screen, Segments, Text } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
-import { EmptyState, ErrorState, LoadingState, OfflineBanner } from '@/components/state';
+import { EmptyView, FailureView, LoadingView, OfflineBanner } from '@/components/state';
 import { gradients, SchemeContext, usePalette } from '@/theme';
 import { SLOT_ICONS } from '../shelf/looks';
 import { useRefresh } from '../shelf/useRefresh';
@@ -35,11 +35,11 @@ export function RoutineScreen() {
   const addFromShelf = () => navigation.navigate('Shelf', { addTo: slot });
 
   function content() {
-    if (isPending || (error && refresh.refreshing)) return <LoadingState />;
-    if (error) return <ErrorState error={error} onRetry={refresh.onRefresh} />;
+    if (isPending || (error && refresh.refreshing)) return <LoadingView />;
+    if (error) return <FailureView error={error} onRetry={refresh.onRefresh} />;
     if (stepCount === 0) {
       return (
-        <EmptyState
+        <EmptyView
           icon={SLOT_ICONS[slot]}
           title={`No ${TIMES_OF_DAY[slot]} steps yet`}
           message="Choose products from your shelf, in the order you put them on."
@@ -56,7 +56,7 @@ export function RoutineScreen() {
           <StepList slot={slot} scrollRef={scrollRef} />
         </SchemeContext>
         {stepCount < MAX_STEPS ? (
-          <Button label="Add from shelf" icon="add" onPress={addFromShelf} />
+          <ActionButton label="Add from shelf" icon="add" onPress={addFromShelf} />
         ) : (
           <Notice message={slotFullMessage(slot)} />
         )}
@@ -74,7 +74,7 @@ export function RoutineScreen() {
         scrollRef={scrollRef}
         refreshControl={<RefreshControl {...refresh} />}
         actions={
-          <Button
+          <ActionButton
             compact
             label="Shelf"
             variant="outline"

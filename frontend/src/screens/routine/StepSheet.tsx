@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SLOT_NAMES, type Slot } from '@porescore/core/shelf';
 import type { ShelfEntry } from '@/api/shelf';
-import { Button, Row, Sheet } from '@/components/base';
+import { ActionButton, Row, Sheet } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
 import { spacing } from '@/theme';
@@ -33,7 +33,7 @@ export function StepSheet({ slot, steps, entry, onClose }: StepSheetProps) {
         }}
       />
       <Row gap="sm">
-        <Button
+        <ActionButton
           label="Move up"
           icon="arrow-up"
           variant="soft"
@@ -41,7 +41,7 @@ export function StepSheet({ slot, steps, entry, onClose }: StepSheetProps) {
           disabled={position === 1}
           onPress={() => moveTo(position - 1)}
         />
-        <Button
+        <ActionButton
           label="Move down"
           icon="arrow-down"
           variant="soft"
@@ -51,7 +51,7 @@ export function StepSheet({ slot, steps, entry, onClose }: StepSheetProps) {
         />
       </Row>
       <ErrorNotice error={change.error} />
-      <Button
+      <ActionButton
         label={`Remove from ${SLOT_NAMES[slot]}`}
         icon="trash-outline"
         variant="danger"

@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, Card, ConfirmDialog, toast } from '@/components/base';
+import { ActionButton, Panel, ConfirmDialog, toast } from '@/components/base';
 import { LabelInput } from '@/components/domain/LabelInput';
 import { usePhotoSession } from '@/screens/camera/session';
 import { clearDraft, setDraftText, useScanDraft } from '@/store/scanDraft';
@@ -20,7 +20,7 @@ export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: 
   const [isClearing, setIsClearing] = useState(false);
 
   const action = text ? (
-    <Button
+    <ActionButton
       compact
       variant="soft"
       icon="close"
@@ -28,11 +28,11 @@ export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: 
       onPress={() => setIsClearing(true)}
     />
   ) : (
-    <Button compact variant="soft" icon="clipboard-outline" label="Paste" onPress={paste} />
+    <ActionButton compact variant="soft" icon="clipboard-outline" label="Paste" onPress={paste} />
   );
 
   return (
-    <Card title="Ingredients" accessory={action}>
+    <Panel title="Ingredients" accessory={action}>
       <LabelInput
         hideLabel
         ref={inputRef}
@@ -55,6 +55,6 @@ export function DraftLabelCard({ error, inputRef }: { error?: string; inputRef: 
           setIsClearing(false);
         }}
       />
-    </Card>
+    </Panel>
   );
 }

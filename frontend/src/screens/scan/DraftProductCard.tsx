@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
-import { Card, Field, Pill } from '@/components/base';
+import { Panel, Field, Pill } from '@/components/base';
 import { CategorySegments } from '@/components/domain/CategorySegments';
 import { useScanDraft } from '@/store/scanDraft';
 import type { DraftErrors } from './useSubmitDraft';
@@ -16,7 +16,7 @@ export function DraftProductCard({ errors, nameRef, brandRef }: DraftProductCard
   const name = useScanDraft((draft) => draft.name);
   const brand = useScanDraft((draft) => draft.brand);
   return (
-    <Card title="Product" accessory={<Pill label="Optional" />}>
+    <Panel title="Product" accessory={<Pill label="Optional" />}>
       <CategorySegments
         value={category}
         onChange={(value) => useScanDraft.setState({ category: value })}
@@ -38,6 +38,6 @@ export function DraftProductCard({ errors, nameRef, brandRef }: DraftProductCard
         error={errors.brand}
         onChangeText={(value) => useScanDraft.setState({ brand: value })}
       />
-    </Card>
+    </Panel>
   );
 }

@@ -3,7 +3,7 @@ import type { Product } from '@porescore/core/contract/products';
 import type { LabelReader, LabelResult } from '@porescore/core/reading';
 import { messageOf } from '@/api/errors';
 import { useEditProduct } from '@/api/products';
-import { Button, Notice, toast } from '@/components/base';
+import { ActionButton, Notice, toast } from '@/components/base';
 import { describeDifference } from '@/lib/labelDifference';
 import { ReportSheet } from '@/screens/moderation/ReportSheet';
 
@@ -34,7 +34,7 @@ export function LabelDifference({ scanId, product, reader, reading }: LabelDiffe
   return (
     <Notice title="The shared record has another list" message={difference}>
       {product.canEdit ? (
-        <Button
+        <ActionButton
           compact
           variant="outline"
           icon="refresh"
@@ -43,7 +43,7 @@ export function LabelDifference({ scanId, product, reader, reading }: LabelDiffe
           onPress={update}
         />
       ) : (
-        <Button
+        <ActionButton
           compact
           variant="outline"
           icon="flag-outline"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useProductSearch } from '@/api/products';
-import { Card, Field, Screen } from '@/components/base';
+import { useMatchingProducts } from '@/api/products';
+import { Panel, Field, Screen } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ProductRow } from '@/components/domain/ProductRow';
-import { EmptyState, OfflineBanner, QueryStates } from '@/components/state';
+import { EmptyView, OfflineBanner, QueryStates } from '@/components/state';
 import { useSettled } from '@/hooks/useSettled';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -11,12 +11,12 @@ function Results({
   words,
   navigation,
 }: { words: string } & Pick<ScreenProps<'ProductSearch'>, 'navigation'>) {
-  const search = useProductSearch(words);
+  const search = useMatchingProducts(words);
   return (
     <QueryStates query={search}>
       {({ items: products }) =>
         products.length === 0 ? (
-          <EmptyState
+          <EmptyView
             icon="flask-outline"
             title="No product found"
             message="Check the spelling, or be the first to score it."
@@ -24,7 +24,7 @@ function Results({
           />
         ) : (
           <>
-            <Card gap="lg">
+            <Panel gap="lg">
               {products.map((product) => (
                 <ProductRow
                   key={product.id}
@@ -33,7 +33,7 @@ function Results({
                   onPress={() => navigation.navigate('Product', { productId: product.id })}
                 />
               ))}
-            </Card>
+            </Panel>
             <Disclaimer />
           </>
         )
@@ -63,7 +63,7 @@ export function ProductSearchScreen({ navigation }: ScreenProps<'ProductSearch'>
       {words ? (
         <Results words={words} navigation={navigation} />
       ) : (
-        <EmptyState
+        <EmptyView
           icon="search-outline"
           title="Someone may have scored it already"
           message="Opening a product from here does not use a scan."

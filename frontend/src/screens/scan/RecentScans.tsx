@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useState } from 'react';
 import { useMyScans, type ScanView } from '@/api/scans';
-import { Button, Card } from '@/components/base';
+import { ActionButton, Panel } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { formatDate } from '@/lib/dates';
@@ -15,7 +15,7 @@ const ScanList = memo(function ScanList({ scans }: { scans: ScanView[] }) {
   if (scans.length === 0) return null;
   return (
     <>
-      <Card title="Recent scans" gap="lg">
+      <Panel title="Recent scans" gap="lg">
         {scans.slice(0, shown).map((scan) => (
           <ProductRow
             key={scan.id}
@@ -26,14 +26,14 @@ const ScanList = memo(function ScanList({ scans }: { scans: ScanView[] }) {
           />
         ))}
         {scans.length > shown && (
-          <Button
+          <ActionButton
             compact
             variant="soft"
             label="Show more"
             onPress={() => setShown(shown + MORE_SHOWN)}
           />
         )}
-      </Card>
+      </Panel>
       <Disclaimer />
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Choices, LabelReader } from '@porescore/core/reading';
 import { useLabelReader } from '@/api/ingredients';
 import { correctScan, useScan, type ScanView } from '@/api/scans';
-import { Button } from '@/components/base';
+import { ActionButton } from '@/components/base';
 import type { ScreenProps } from '@/navigation/types';
 import { LabelReport } from '@/screens/product/LabelReport';
 import { PendingLabel } from '@/screens/product/PendingLabel';
@@ -27,7 +27,7 @@ function EditTextButton({ scan }: { scan: ScanView }) {
     });
     navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
   };
-  return <Button variant="soft" icon="create-outline" label="Edit the text" onPress={edit} />;
+  return <ActionButton variant="soft" icon="create-outline" label="Edit the text" onPress={edit} />;
 }
 
 function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
@@ -45,7 +45,7 @@ function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
       saver={{ save }}
       actions={
         product.name !== null && (
-          <Button
+          <ActionButton
             compact
             variant="plain"
             label="Reviews"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, Screen } from '@/components/base';
+import { ActionButton, Screen } from '@/components/base';
 import { OfflineBanner } from '@/components/state';
 import { LabelCapture } from '@/screens/camera/LabelCapture';
 import { AllowanceLine } from '@/screens/premium/AllowanceLine';
@@ -31,7 +31,7 @@ export function ScanScreen() {
     <Screen
       title="Scan a label"
       actions={
-        <Button
+        <ActionButton
           compact
           variant="plain"
           icon="search-outline"

@@ -1,4 +1,4 @@
-import { Button } from '@/components/base';
+import { ActionButton } from '@/components/base';
 import { ErrorNotice } from '@/components/state';
 import { useSubmitDraft, type DraftErrors } from './useSubmitDraft';
 
@@ -8,7 +8,7 @@ export function SubmitDraft({ onInvalid }: { onInvalid: (errors: DraftErrors) =>
   return (
     <>
       <ErrorNotice error={failure} onRetry={submit} />
-      <Button label="Get Pore Score" onPress={submit} />
+      <ActionButton label="Get Pore Score" onPress={submit} />
     </>
   );
 }

@@ -2,9 +2,9 @@ import type { Member } from '@porescore/core/contract/members';
 import { useBlockedPeople, useUnblock } from '@/api/community/people';
 import { messageOf } from '@/api/errors';
 import { useIsOnline } from '@/api/online';
-import { Button, Card, Screen, toast } from '@/components/base';
+import { ActionButton, Panel, Screen, toast } from '@/components/base';
 import { MemberRow } from '@/components/domain/MemberRow';
-import { EmptyState, OfflineBanner, QueryStates } from '@/components/state';
+import { EmptyView, OfflineBanner, QueryStates } from '@/components/state';
 
 export function BlockedPeopleScreen() {
   return (
@@ -13,17 +13,17 @@ export function BlockedPeopleScreen() {
       <QueryStates query={useBlockedPeople()}>
         {(members) =>
           members.length === 0 ? (
-            <EmptyState
+            <EmptyView
               icon="ban-outline"
               title="You have not blocked anyone"
               message="You can block a member from their profile."
             />
           ) : (
-            <Card>
+            <Panel>
               {members.map((member) => (
                 <BlockedRow key={member.id} member={member} />
               ))}
-            </Card>
+            </Panel>
           )
         }
       </QueryStates>
@@ -35,7 +35,7 @@ function BlockedRow({ member }: { member: Member }) {
   const unblock = useUnblock(member.id);
   return (
     <MemberRow member={member} linked={false}>
-      <Button
+      <ActionButton
         compact
         variant="outline"
         label="Unblock"

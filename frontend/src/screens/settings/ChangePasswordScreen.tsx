@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changePassword } from '@porescore/core/contract/account';
 import { useForm } from 'react-hook-form';
 import { useChangePassword } from '@/api/account';
-import { Button, Card, PasswordField, Screen, Text, toast } from '@/components/base';
+import { ActionButton, Panel, PasswordField, Screen, Text, toast } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { showFailure } from '@/lib/formErrors';
 import type { ScreenProps } from '@/navigation/types';
@@ -31,11 +31,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       footer={
         <>
           <FormFailure control={control} onRetry={submit} />
-          <Button label="Change password" busy={change.isPending} onPress={submit} />
+          <ActionButton label="Change password" busy={change.isPending} onPress={submit} />
         </>
       }
     >
-      <Card gap="lg">
+      <Panel gap="lg">
         <PasswordField
           control={control}
           name="currentPassword"
@@ -53,7 +53,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           autoComplete="new-password"
           onSubmitEditing={() => submit()}
         />
-      </Card>
+      </Panel>
       <Text variant="caption" color="secondary" centered>
         This signs you out on your other devices.
       </Text>

@@ -2,7 +2,7 @@ import { MANAGE_URLS } from '@porescore/core/premium';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useDeleteAccount, useMe } from '@/api/account';
-import { Button, ConfirmDialog, MenuRow, Notice, toast } from '@/components/base';
+import { ActionButton, ConfirmDialog, MenuRow, Notice, toast } from '@/components/base';
 import { ErrorNotice } from '@/components/state';
 
 export function DeleteAccountRow() {
@@ -46,7 +46,7 @@ function DeleteAccountDialog({ onCancel }: { onCancel: () => void }) {
         message="This does not cancel a subscription. Store billing goes on until you cancel it in the store."
       >
         {store && store !== 'local' && (
-          <Button
+          <ActionButton
             compact
             role="link"
             variant="outline"

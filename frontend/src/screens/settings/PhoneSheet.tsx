@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useMe, useUpdateMe } from '@/api/account';
 import { hashPhone } from '@/api/community/contacts';
-import { Button, FormField, toast } from '@/components/base';
+import { ActionButton, FormField, toast } from '@/components/base';
 import { FormFailure } from '@/components/state';
 import { DraftSheet } from '@/components/state/DraftSheet';
 import { showFailure } from '@/lib/formErrors';
@@ -33,9 +33,9 @@ export function PhoneSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         <>
-          <Button label="Save number" busy={isSubmitting} onPress={submit} />
+          <ActionButton label="Save number" busy={isSubmitting} onPress={submit} />
           {hasPhone && (
-            <Button
+            <ActionButton
               variant="plain"
               label="Remove my number"
               disabled={update.isPending}

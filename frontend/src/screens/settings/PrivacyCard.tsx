@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useMe, useUpdateMe } from '@/api/account';
 import { useIsOnline } from '@/api/online';
-import { Card, Divider, MenuRow, SwitchRow } from '@/components/base';
+import { Panel, Divider, MenuRow, SwitchRow } from '@/components/base';
 import { ErrorNotice } from '@/components/state';
 import { FindableSwitch } from '@/screens/people/FindableSwitch';
 import { PhoneSheet } from './PhoneSheet';
@@ -20,7 +20,7 @@ export function PrivacyCard() {
   });
 
   return (
-    <Card title="Privacy" gap="sm">
+    <Panel title="Privacy" gap="sm">
       <SwitchRow
         label="Public scans"
         detail={
@@ -53,6 +53,6 @@ export function PrivacyCard() {
       )}
       <ErrorNotice error={update.error} onRetry={() => update.mutate(update.variables ?? {})} />
       {isEditingPhone && <PhoneSheet onClose={() => setIsEditingPhone(false)} />}
-    </Card>
+    </Panel>
   );
 }

@@ -4,7 +4,7 @@ import type { Product } from '@porescore/core/contract/products';
 import { hasRoomFor, SLOT_NAMES, slotFullMessage, SLOTS, type Slot } from '@porescore/core/shelf';
 import { NotSaved } from '@/api/errors';
 import { useShelf } from '@/api/shelf';
-import { Button, Chip, Column, Row, Sheet, Text, toast } from '@/components/base';
+import { ActionButton, ChoiceChip, Column, Row, Sheet, Text, toast } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
 import { SLOT_ICONS } from './looks';
@@ -46,7 +46,7 @@ export function AddToSheet({ product, score, onClose }: AddToSheetProps) {
     <Sheet
       title="Add to routine"
       onClose={onClose}
-      footer={<Button label="Add" busy={change.isPending} onPress={add} />}
+      footer={<ActionButton label="Add" busy={change.isPending} onPress={add} />}
     >
       <ProductRow product={product} score={score} />
       <Column gap="sm">
@@ -55,7 +55,7 @@ export function AddToSheet({ product, score, onClose }: AddToSheetProps) {
           {SLOTS.map((slot) => {
             const isStep = entry?.slots.includes(slot) ?? false;
             return (
-              <Chip
+              <ChoiceChip
                 key={slot}
                 role="checkbox"
                 label={isStep ? `Already in ${SLOT_NAMES[slot]}` : `${SLOT_NAMES[slot]} routine`}

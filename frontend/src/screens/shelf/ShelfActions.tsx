@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShelf } from '@/api/shelf';
-import { Button, Icon, Row, Text } from '@/components/base';
+import { ActionButton, Icon, Row, Text } from '@/components/base';
 import type { ProductActionProps } from '@/components/domain/productActions';
 import { spacing } from '@/theme';
 import { AddToSheet } from './AddToSheet';
@@ -35,21 +35,21 @@ export function ShelfActions({ product, score, ensureNamed }: ProductActionProps
         </Row>
       )}
       <Row gap="sm">
-        <Button
+        <ActionButton
           label="Add to routine"
           variant="outline"
           style={styles.button}
           onPress={chooseRoutine}
         />
         {entry ? (
-          <Button
+          <ActionButton
             label="On your shelf"
             variant="soft"
             style={styles.button}
             onPress={() => setSheet('item')}
           />
         ) : (
-          <Button label="Save to shelf" style={styles.button} onPress={save} />
+          <ActionButton label="Save to shelf" style={styles.button} onPress={save} />
         )}
       </Row>
       {sheet === 'routine' && <AddToSheet product={product} score={score} onClose={close} />}

@@ -8,7 +8,7 @@ import {
   type Slot,
 } from '@porescore/core/shelf';
 import type { ShelfEntry } from '@/api/shelf';
-import { Button, Chip, Column, Notice, Row, Sheet, Text } from '@/components/base';
+import { ActionButton, ChoiceChip, Column, Notice, Row, Sheet, Text } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
 import { SLOT_ICONS, STATUS_ICONS } from './looks';
@@ -52,8 +52,8 @@ export function ShelfItemSheet({ entry, onClose }: ShelfItemSheetProps) {
         </Text>
         <ErrorNotice error={change.error} />
         <Column gap="xs">
-          <Button label="Delete" variant="danger" onPress={deleteItem} />
-          <Button label="Cancel" variant="plain" onPress={() => setQuestion(null)} />
+          <ActionButton label="Delete" variant="danger" onPress={deleteItem} />
+          <ActionButton label="Cancel" variant="plain" onPress={() => setQuestion(null)} />
         </Column>
       </Sheet>
     );
@@ -66,7 +66,7 @@ export function ShelfItemSheet({ entry, onClose }: ShelfItemSheetProps) {
         <Text variant="label">Status</Text>
         <Row wrap gap="sm" role="radiogroup" aria-label="Status">
           {SHELF_STATUSES.map((option) => (
-            <Chip
+            <ChoiceChip
               key={option}
               label={STATUS_NAMES[option]}
               icon={STATUS_ICONS[option]}
@@ -78,15 +78,20 @@ export function ShelfItemSheet({ entry, onClose }: ShelfItemSheetProps) {
       </Column>
       {question === 'steps' && status === 'stopped' && slots.length > 0 && (
         <Notice message={`It is still in ${routines}.`}>
-          <Button compact variant="outline" label="Remove its steps" onPress={removeSteps} />
-          <Button compact variant="plain" label="Keep them" onPress={() => setQuestion(null)} />
+          <ActionButton compact variant="outline" label="Remove its steps" onPress={removeSteps} />
+          <ActionButton
+            compact
+            variant="plain"
+            label="Keep them"
+            onPress={() => setQuestion(null)}
+          />
         </Notice>
       )}
       <Column gap="sm">
         <Text variant="label">Routines</Text>
         <Row wrap gap="sm">
           {SLOTS.map((slot) => (
-            <Chip
+            <ChoiceChip
               key={slot}
               role="checkbox"
               label={`${SLOT_NAMES[slot]} routine`}
@@ -98,7 +103,7 @@ export function ShelfItemSheet({ entry, onClose }: ShelfItemSheetProps) {
         </Row>
       </Column>
       <ErrorNotice error={change.error} />
-      <Button
+      <ActionButton
         label="Delete from shelf"
         variant="danger"
         icon="trash-outline"

@@ -3,7 +3,7 @@ import { SLOT_NAMES, STATUS_NAMES, type Slot } from '@porescore/core/shelf';
 import type { ShelfEntry } from '@/api/shelf';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
-import { fixedColors, radii, sizes, spacing, themedStyles, type IconName } from '@/theme';
+import { fixedColors, radii, sizes, spacing, themedStyles, type GlyphName } from '@/theme';
 import { SLOT_ICONS, STATUS_ICONS, WAITING } from './looks';
 import { changeShelf } from './useShelfChange';
 
@@ -14,7 +14,7 @@ interface ShelfRowProps {
   onOptions: (productId: string) => void;
 }
 
-function Fact({ icon, label }: { icon: IconName; label: string }) {
+function Fact({ icon, label }: { icon: GlyphName; label: string }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={15} color="secondary" />

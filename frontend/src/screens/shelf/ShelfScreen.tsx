@@ -11,9 +11,17 @@ import {
 } from '@porescore/core/shelf';
 import { countOf } from '@porescore/core/wording';
 import { useShelf, type ShelfEntry } from '@/api/shelf';
-import { Button, Chip, Column, listPadding, Row, Screen, Text } from '@/components/base';
+import {
+  ActionButton,
+  ChoiceChip,
+  Column,
+  listPadding,
+  Row,
+  Screen,
+  Text,
+} from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
-import { EmptyState, ErrorState, LoadingState, OfflineBanner } from '@/components/state';
+import { EmptyView, FailureView, LoadingView, OfflineBanner } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 import { ShelfItemSheet } from './ShelfItemSheet';
@@ -63,11 +71,11 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
     return (
       <Screen title={title}>
         {isPending || refresh.refreshing ? (
-          <LoadingState />
+          <LoadingView />
         ) : error ? (
-          <ErrorState error={error} onRetry={refresh.onRefresh} />
+          <FailureView error={error} onRetry={refresh.onRefresh} />
         ) : (
-          <EmptyState
+          <EmptyView
             icon="albums-outline"
             title="Your shelf is empty"
             message="Scan a product or search for one, then choose Save to shelf."
@@ -90,7 +98,7 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
       scroll={false}
       footer={
         addTo && (
-          <Button
+          <ActionButton
             label={`Done · ${routines[addTo].length} of ${MAX_STEPS} steps`}
             onPress={navigation.goBack}
           />
@@ -105,7 +113,7 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
         <Row gap="sm" role="radiogroup" aria-label="Show" style={styles.chips}>
           {FILTERS.map(({ value, label }) => (
-            <Chip
+            <ChoiceChip
               key={label}
               label={label}
               selected={value === filter}
@@ -124,7 +132,7 @@ export function ShelfScreen({ navigation, route }: ScreenProps<'Shelf'>) {
         contentContainerStyle={listPadding}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon="albums-outline"
             title="Nothing with this status"
             message="Change a product’s status from its options."

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Button, Column, IconTile, Text } from '@/components/base';
-import { spacing, type IconName } from '@/theme';
+import { ActionButton, Column, IconTile, Text } from '@/components/base';
+import { spacing, type GlyphName } from '@/theme';
 
-interface EmptyStateProps {
-  icon: IconName;
+interface EmptyViewProps {
+  icon: GlyphName;
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void; busy?: boolean };
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
   return (
     <Column gap="lg" style={styles.state}>
       <IconTile icon={icon} size={72} />
@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           </Text>
         )}
       </Column>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <ActionButton {...action} style={styles.action} />}
     </Column>
   );
 }

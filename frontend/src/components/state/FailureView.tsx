@@ -1,6 +1,6 @@
 import { messageOf } from '@/api/errors';
-import { Button, Notice } from '@/components/base';
-import { EmptyState } from './EmptyState';
+import { ActionButton, Notice } from '@/components/base';
+import { EmptyView } from './EmptyView';
 
 interface ErrorProps {
   error: unknown;
@@ -8,9 +8,9 @@ interface ErrorProps {
 }
 
 /** Fills the place of content that could not be loaded. */
-export function ErrorState({ error, onRetry }: ErrorProps) {
+export function FailureView({ error, onRetry }: ErrorProps) {
   return (
-    <EmptyState
+    <EmptyView
       icon="cloud-offline-outline"
       title="This could not be loaded"
       message={messageOf(error)}
@@ -25,7 +25,7 @@ export function ErrorNotice({ error, onRetry }: ErrorProps) {
   return (
     <Notice tone="high" message={messageOf(error)}>
       {onRetry && (
-        <Button compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
+        <ActionButton compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
       )}
     </Notice>
   );

@@ -1,17 +1,24 @@
-import { fixedColors, radii, spacing, themedStyles, type IconName } from '@/theme';
+import { fixedColors, radii, spacing, themedStyles, type GlyphName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
+interface ChoiceChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
   selected: boolean;
-  icon?: IconName;
+  icon?: GlyphName;
   /** `radio` where one of a group is chosen, `checkbox` where several can be. */
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, selected, icon, role = 'radio', style, ...rest }: ChipProps) {
+export function ChoiceChip({
+  label,
+  selected,
+  icon,
+  role = 'radio',
+  style,
+  ...rest
+}: ChoiceChipProps) {
   const styles = useStyles();
   const ink = selected ? 'onBrand' : 'text';
   const shownIcon = selected ? 'checkmark' : icon;

@@ -8,7 +8,7 @@ import {
   spacing,
   themedStyles,
   usePalette,
-  type IconName,
+  type GlyphName,
 } from '@/theme';
 import { Icon } from './Icon';
 import { colorOf, Text, type Ink } from './Text';
@@ -22,16 +22,16 @@ const INKS = {
   danger: 'danger',
 } as const satisfies Record<string, Ink>;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** A screen has one `primary`. */
   variant?: keyof typeof INKS;
-  icon?: IconName;
+  icon?: GlyphName;
   compact?: boolean;
   busy?: boolean;
 }
 
-export function Button(props: ButtonProps) {
+export function ActionButton(props: ActionButtonProps) {
   const { label, variant = 'primary', icon, compact, busy, disabled, style, ...rest } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -64,7 +64,7 @@ export function Button(props: ButtonProps) {
 }
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
-  icon: IconName;
+  icon: GlyphName;
   /** What a screen reader says. */
   label: string;
   color?: Ink;

@@ -3,13 +3,13 @@ import { radii, spacing, themedStyles } from '@/theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface CardProps extends ComponentProps<typeof Column> {
+interface PanelProps extends ComponentProps<typeof Column> {
   title?: string;
   /** Sits at the end of the title's line. */
   accessory?: ReactNode;
 }
 
-export function Card({ title, accessory, children, style, ...rest }: CardProps) {
+export function Panel({ title, accessory, children, style, ...rest }: PanelProps) {
   const styles = useStyles();
   return (
     <Column style={[styles.card, style]} {...rest}>

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { spacing, usePalette } from '@/theme';
 
-export function LoadingState({ label = 'Loading' }: { label?: string }) {
+export function LoadingView({ label = 'Loading' }: { label?: string }) {
   return (
     <ActivityIndicator
       aria-label={label}
