@@ -16,13 +16,13 @@ const spelling = new Spelling([
 ]);
 
 describe('decoding', () => {
+  type Column = Record<string, number>;
+
   /** A clear column for each letter of a string, and a doubtful one for each set of chances. */
-  function textOf(...parts: (string | Record<string, number>)[]) {
-    const columns = parts
-      .flatMap((part): Record<string, number> | Record<string, number>[] =>
-        typeof part === 'string' ? [...part].map((letter) => ({ [letter]: 1 })) : part,
-      )
-      .flatMap((column): Record<string, number>[] => [column, { '': 1 }]);
+  function textOf(...parts: (string | Column)[]) {
+    const columnsOf = (part: string | Column): Column[] =>
+      typeof part === 'string' ? [...part].map((letter) => ({ [letter]: 1 })) : [part];
+    const columns = parts.flatMap(columnsOf).flatMap((column): Column[] => [column, { '': 1 }]);
     const chances = columns.flatMap((column) =>
       ALPHABET.map((character) => column[character] ?? 0),
     );
