@@ -13,7 +13,7 @@ import {
   shown,
   test,
 } from './support';
-import { startBuiltServer } from './support/builtServer';
+import { startBuiltServer } from './support/built-server';
 
 const CREAM = 'Water, Isopropyl Myristate, Glycerin';
 

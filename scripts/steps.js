@@ -92,7 +92,6 @@ export function runStep(name, done = new Set()) {
   const { needs = [], inputs, output, command } = STEPS[name];
   needs.forEach((need) => runStep(need, done));
   if (!command) return;
-  if (command.includes('tsx ') && !existsSync(join(root, command.split(' ').pop()))) return; // SCAFFOLD
 
   const stampFolder = join(root, 'node_modules/.steps');
   const stamp = join(stampFolder, name);

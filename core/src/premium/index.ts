@@ -1,4 +1,4 @@
 export * from './plans';
 export * from './record';
 export * from './standing';
-export * from './testReceipt';
+export * from './test-receipt';
