@@ -2,7 +2,7 @@ import { createEndpoint, proxy, transfer, wrap } from 'comlink';
 import { workerCount } from '../src/engine';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../src/faults';
 import type { PhotoOutcome } from '../src/read-photo';
-import { loadAssets } from './assets';
+import { loadAssets, loadWorkerCode } from './assets';
 import type { Roles } from './worker';
 
 export type { PhotoOutcome, PhotoText } from '../src/read-photo';
@@ -34,25 +34,33 @@ export async function openRecogniser(
   folderUrl: string,
   onLoadProgress: (fraction: number) => void,
 ): Promise<Recogniser> {
-  const assets = await loadAssets(folderUrl, onLoadProgress);
   // A page on file:// may start a worker only from a blob.
-  const code = new Blob([assets.worker], { type: 'text/javascript' });
-  const codeUrl = URL.createObjectURL(code);
-  const length = 1 + workerCount(navigator.hardwareConcurrency);
-  const workers = Array.from({ length }, () => new Worker(codeUrl));
-  const crash = new Promise<never>((_, reject) => {
-    for (const worker of workers) worker.onerror = ({ message }) => reject(new Error(message));
-  });
+  const codeUrl = URL.createObjectURL(await loadWorkerCode(folderUrl));
+  const workers: Worker[] = [];
+  let onCrash: (error: Error) => void;
+  const crash = new Promise<never>((_, reject) => (onCrash = reject));
   const close = () => {
-    workers.forEach((worker) => worker.terminate());
+    workers.splice(0).forEach((worker) => worker.terminate());
     URL.revokeObjectURL(codeUrl);
   };
 
+  function startWorker() {
+    const worker = new Worker(codeUrl);
+    worker.onerror = ({ message }) => onCrash(new Error(message));
+    workers.push(worker);
+    return wrap<Roles>(worker);
+  }
+
   async function connect() {
-    const [first, ...others] = workers.map((worker) => wrap<Roles>(worker));
+    const unpacker = startWorker();
+    const assets = await loadAssets(folderUrl, (parts) => unpacker.unpack(parts), onLoadProgress);
+    // Unpacking leaves much garbage, which ending its worker frees at once.
+    workers.pop()?.terminate();
+
+    const length = workerCount(navigator.hardwareConcurrency);
     const [reader, ...networks] = await Promise.all([
-      first!.readPhotos(assets),
-      ...others.map((worker) => worker.runNetworks(assets)),
+      startWorker().readPhotos(assets),
+      ...Array.from({ length }, () => startWorker().runNetworks(assets)),
     ]);
     for (const member of networks) {
       const port = await member[createEndpoint]();

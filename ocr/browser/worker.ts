@@ -5,6 +5,13 @@ import type { Assets } from './assets';
 
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
+function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const text = atob(base64);
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
+  return bytes;
+}
+
 /** Decoding applies the photo's EXIF orientation. Null if it is not a readable image. */
 async function toPixels(photo: Blob): Promise<Pixels | null> {
   const bitmap = await createImageBitmap(photo).catch(() => null);
@@ -25,6 +32,11 @@ async function toPixels(photo: Blob): Promise<Pixels | null> {
 
 /** One worker reads photos, and hands the networks' share of the work to the others. */
 const roles = {
+  unpack(parts: string[]): Promise<Blob> {
+    const zipped = new Blob(parts.map(fromBase64));
+    return new Response(zipped.stream().pipeThrough(new DecompressionStream('gzip'))).blob();
+  },
+
   async runNetworks(assets: Assets) {
     return proxy(
       await startNetworks({

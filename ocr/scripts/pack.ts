@@ -6,7 +6,8 @@ import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { INGREDIENT_NAMES, loadModels } from '../node';
 
-const PART_BYTES = 750_000;
+/** A multiple of four, so that each part of a base64 text decodes alone. */
+const PART_LENGTH = 1_000_000;
 const WASM_PAGE_BYTES = 65_536;
 const MEMORY_CAP_BYTES = 512 * 2 ** 20;
 
@@ -29,32 +30,33 @@ async function bundleWorker(): Promise<string> {
   return `${before}maximum:${MEMORY_CAP_BYTES / WASM_PAGE_BYTES}${after}`;
 }
 
+/** A script on file:// has no declared encoding. */
+function toAsciiLiteral(text: string): string {
+  const escape = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(text).replace(/[^ -~]/g, escape);
+}
+
 /** Parts are named by their content, so a cached one is never stale. */
-async function writeParts(name: string, content: string | Uint8Array): Promise<string[]> {
-  const zipped = gzipSync(content);
+async function writeParts(name: string, text: string): Promise<string[]> {
   const files: string[] = [];
-  for (let start = 0; start < zipped.length; start += PART_BYTES) {
-    const part = zipped.subarray(start, start + PART_BYTES);
-    const file = `${name}-${createHash('sha256').update(part).digest('hex').slice(0, 16)}.js`;
-    await writeFile(
-      join(folder, file),
-      `document.currentScript.base64="${part.toString('base64')}"`,
-    );
+  for (let start = 0; start < text.length; start += PART_LENGTH) {
+    const script = `document.currentScript.packed=${toAsciiLiteral(text.slice(start, start + PART_LENGTH))}`;
+    const file = `${name}-${createHash('sha256').update(script).digest('hex').slice(0, 16)}.js`;
+    await writeFile(join(folder, file), script);
     files.push(file);
   }
   return files;
 }
 
-const contents = {
-  worker: await bundleWorker(),
-  names: INGREDIENT_NAMES.join('\n'),
-  ...(await loadModels()),
-};
+const contents = { names: INGREDIENT_NAMES.join('\n'), ...(await loadModels()) };
 
 await rm(folder, { recursive: true, force: true });
 await mkdir(folder, { recursive: true });
-const manifest: Record<string, string[]> = {};
-for (const [name, content] of Object.entries(contents))
-  manifest[name] = await writeParts(name, content);
+const manifest: Record<string, string[]> = {
+  worker: await writeParts('worker', await bundleWorker()),
+};
+for (const [name, content] of Object.entries(contents)) {
+  manifest[name] = await writeParts(name, gzipSync(content).toString('base64'));
+}
 await mkdir(join(workspace, 'generated'), { recursive: true });
 await writeFile(join(workspace, 'generated/manifest.json'), JSON.stringify(manifest));
