@@ -1,6 +1,6 @@
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
-import { LEAD_INS, PROSE_WORDS, QUALIFIERS } from './wordLists';
+import { LEAD_INS, PROSE_WORDS, QUALIFIERS } from './word-lists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
 export const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;

@@ -8,7 +8,7 @@ import { hasFlag, segment, segmentOf, type Segment } from './segment';
 import { settle } from './settle';
 import { keyOfWords, SLIP } from './spelling';
 import { Gap } from './tokenise';
-import { QUALIFIERS } from './wordLists';
+import { QUALIFIERS } from './word-lists';
 
 const TREATMENT = /^(?:hydrogenated|hydrolyzed|fractionated|sulfated|saponified|acetylated|free)$/;
 const CHEMICAL_WORD = /(?:ed|yl|ate|ide|ine|ol|ic|esters?|acids?|\d)$/;

@@ -2,7 +2,7 @@ import { firstKey, isOpenEnded, lastKey, MODIFIER_ENDING, NOUN_ENDING } from './
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
 import type { Segment } from './segment';
-import { PLANT_FORMS, PLANT_PARTS } from './wordLists';
+import { PLANT_FORMS, PLANT_PARTS } from './word-lists';
 
 /** In log odds, fitted to lists whose commas were taken out. */
 export const EVIDENCE = {

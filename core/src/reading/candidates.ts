@@ -6,7 +6,7 @@ import { isPlantWord, isUnlistedPlant, readBareSpecies, readPlant } from './plan
 import { editsAllowed, guessWord, SLIP } from './spelling';
 import { Gap, type Word } from './tokenise';
 import type { NamedIngredient } from './types';
-import { QUALIFIERS } from './wordLists';
+import { QUALIFIERS } from './word-lists';
 
 /** A name that the words from some place up to `to` can be read as. */
 export interface Candidate {

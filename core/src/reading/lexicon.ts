@@ -2,7 +2,7 @@ import type { Ingredient, IngredientTable } from '../ingredients';
 import { isFlagged } from '../score';
 import { extendKey, keyOf, plainNames } from './clean';
 import { addTo, createNearbySearch } from './nearby';
-import { PLANT_FORMS, PLANT_PARTS } from './wordLists';
+import { PLANT_FORMS, PLANT_PARTS } from './word-lists';
 
 /** How often a word stands at each place in the table's names. */
 export interface WordUse {

@@ -10,7 +10,7 @@ import {
 import type { Lexicon } from './lexicon';
 import { findRuns } from './runs';
 import { isDosed, type Segment } from './segment';
-import { SUBHEADINGS } from './wordLists';
+import { SUBHEADINGS } from './word-lists';
 
 export interface FoundList {
   title: Segment[];

@@ -2,7 +2,7 @@ import { isFlagged } from '../score';
 import { plainNames } from './clean';
 import type { Lexicon, Species } from './lexicon';
 import type { NamedIngredient } from './types';
-import { FURTHER_FORMS, PLANT_FORMS, PLANT_PARTS, QUALIFIERS } from './wordLists';
+import { FURTHER_FORMS, PLANT_FORMS, PLANT_PARTS, QUALIFIERS } from './word-lists';
 
 export interface PlantReading {
   /** How many of the words after the species belong to the name. */

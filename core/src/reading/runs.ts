@@ -3,7 +3,7 @@ import { countKnown, holdsWater, LIST_SIZE, LONG_LIST_SIZE, type Block } from '.
 import type { Lexicon } from './lexicon';
 import { isDosed, type Segment } from './segment';
 import { Gap } from './tokenise';
-import { PACK_WORDS, QUALIFIERS } from './wordLists';
+import { PACK_WORDS, QUALIFIERS } from './word-lists';
 
 const WEIGHT = { name: 1, unknown: 0, mention: -0.5, prose: -0.9, newSentence: -1 };
 /** A run ends once its score has fallen this far from its peak. */

@@ -15,7 +15,7 @@ import { isUnlistedPlant } from './plants';
 import { hasFlag, isDosed, isInNumber, join, segmentOf, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
 import { Gap } from './tokenise';
-import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './wordLists';
+import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './word-lists';
 
 interface Context {
   lexicon: Lexicon;

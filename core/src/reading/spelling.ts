@@ -2,7 +2,7 @@ import { extendKey, isDigit } from './clean';
 import type { Lexicon } from './lexicon';
 import type { Neighbour } from './nearby';
 import { Gap, type Word } from './tokenise';
-import { PROSE_WORDS, QUALIFIERS } from './wordLists';
+import { PROSE_WORDS, QUALIFIERS } from './word-lists';
 
 const PREFIX =
   'mono|di|tri|tetra|penta|hexa|hepta|octa|nona|deca|do|un|iso|neo|poly|cyclo|bis|sesqui|per|hypo|pyro|de|hydroxy|hydro|amino|amido|chloro|bromo|fluoro|nitro|thio|oxy';

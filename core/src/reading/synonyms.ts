@@ -5,7 +5,7 @@ import type { Lexicon } from './lexicon';
 import { isUnlistedPlant, unlistedPlant } from './plants';
 import { hasFlag, join, segmentOf, type Segment } from './segment';
 import { Gap } from './tokenise';
-import { COMPOUND_ENDING, PLANT_FORMS } from './wordLists';
+import { COMPOUND_ENDING, PLANT_FORMS } from './word-lists';
 
 const MOST_PARTS = 100;
 
