@@ -1,6 +1,6 @@
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
-import { LEAD_INS, PROSE_WORDS, QUALIFIERS } from './word-lists';
+import { LEAD_INS, PLANT_FORMS, PROSE_WORDS, QUALIFIERS } from './word-lists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
 export const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
@@ -31,7 +31,11 @@ export function isProse(segment: Segment, lexicon: Lexicon): boolean {
     words.every(({ key }) => QUALIFIERS.has(key))
   )
     return true;
-  return words.length > LONGEST_UNFAMILIAR_NAME && !isNameLike(segment, lexicon);
+  return (
+    words.length > LONGEST_UNFAMILIAR_NAME &&
+    !PLANT_FORMS.has(lastKey(segment)) &&
+    !isNameLike(segment, lexicon)
+  );
 }
 
 export const hasLeadIn = ({ words, ingredient }: Segment) =>

@@ -8,20 +8,31 @@ import {
   isProse,
   lastKey,
 } from './appearance';
-import { EVIDENCE, evidenceOfBoundary } from './boundaries';
+import { divide, FITTED_LOSS, isSpace, weighSpaces } from './boundaries';
 import { isDyeFamily } from './colours';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
-import { hasFlag, isDosed, isInNumber, join, segmentOf, type Segment } from './segment';
+import { hasFlag, isDosed, isInNumber, join, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
-import { Gap } from './tokenise';
+import { Gap, type Word } from './tokenise';
 import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './word-lists';
 
 interface Context {
   lexicon: Lexicon;
   /** Places where two whole names meet with no separator. They make another one likelier. */
   lostCommas: number;
+  odds: Map<Word | undefined, number>;
+  /** The log odds that a boundary needs: the fewer commas a text has lost, the more. */
+  bar: number;
 }
+
+/** How much higher the bar is for cutting out a flagged name. */
+const FLAG_MARGIN = 0.5;
+/** Two whole names are parts of a longer one only at log odds below this. */
+const BAR_BETWEEN_NAMES = -0.5;
+/** A text that shows no lost comma is taken to have lost this many. */
+const UNSEEN_LOSS = 0.1;
+const SHORTEST_SAMPLE = 10;
 
 /** No name is so long, and joining without end would take quadratic time. */
 const MOST_JOINED_WORDS = 60;
@@ -29,23 +40,25 @@ const MOST_JOINED_WORDS = 60;
 const isBatchCode = (segment: Segment) =>
   isCode(segment) && segment.words.some(({ key }) => /\d{4}/.test(key));
 
+const DERIVATIVE_ENDING = /^(?:esters|amides)$/;
+
 /** Oils and waxes start hundreds of names such as "Coconut Oil Ethyl Esters". */
 const isDerivative = (left: Segment, right: Segment) =>
   !right.ingredient &&
   /(?:oil|butter|wax)$/.test(lastKey(left)) &&
-  /^(?:esters|amides)$/.test(lastKey(right));
+  DERIVATIVE_ENDING.test(lastKey(right));
 
 /** A flagged name is cut out only where commas are plainly lost, and nothing says that it is a part. */
-function isLostComma(left: Segment, right: Segment, { lexicon, lostCommas }: Context): boolean {
-  const evidence = evidenceOfBoundary(left, right, lexicon);
+function isLostComma(left: Segment, right: Segment, context: Context): boolean {
+  const { lexicon, lostCommas, odds, bar } = context;
+  const lead = (odds.get(right.words[0]) ?? -Infinity) - bar;
   if (isDerivative(left, right) || (lostCommas < 2 && COMPOUND_ENDING.test(lastKey(right))))
     return false;
-  if (!hasFlag(left) && !hasFlag(right))
-    return evidence > (lostCommas > 0 ? EVIDENCE.loose : EVIDENCE.strict);
+  if (!hasFlag(left) && !hasFlag(right)) return lead > 0;
   const isPart = hasFlag(left)
     ? COMPOUND_ENDING.test(lastKey(right)) || firstKey(right) === 'carboxylic'
     : isModifier(lastKey(left), lexicon) || isOpenEnded(left);
-  return lostCommas > 1 && !isPart && evidence > EVIDENCE.loose + EVIDENCE.flag;
+  return lostCommas > 1 && !isPart && lead > FLAG_MARGIN;
 }
 
 /** Whether the unknown words after a name are something else than the rest of a longer name. */
@@ -83,6 +96,7 @@ function startsAfter(unknown: Segment, name: Segment, context: Context): boolean
 
 /** A separator is trusted, unless it falls in "1,2-", after a modifier, or in a sentence. */
 function isSeparatorInName(left: Segment, right: Segment, lexicon: Lexicon): boolean {
+  if (right.gap === Gap.Line && DERIVATIVE_ENDING.test(firstKey(right))) return true;
   if (left.ingredient) return right.gap === Gap.Line && hasFlag(left) && isDerivative(left, right);
   switch (right.gap) {
     case Gap.Comma:
@@ -118,39 +132,26 @@ function areApart(
     const isCopolymerPart = right.edits > 0 && lastKey(right).endsWith('polymer');
     if (isOpenEnded(left) || isFlagAndEnding || isCopolymerPart)
       return isLostComma(left, right, context);
-    return (
-      context.lostCommas > 1 || !isUnlistedPlant(left.ingredient) || PLANT_FORMS.has(lastKey(left))
-    );
+    if (isUnlistedPlant(left.ingredient) && !PLANT_FORMS.has(lastKey(left)))
+      return context.lostCommas > 1 && (context.odds.get(right.words[0]) ?? 0) > BAR_BETWEEN_NAMES;
+    return (context.odds.get(right.words[0]) ?? 0) > BAR_BETWEEN_NAMES;
   }
   if (right.gap === Gap.Glued) return false;
   if (left.ingredient) return endsBefore(left, right, next, context);
   if (right.ingredient) return startsAfter(left, right, context);
   const proseCount = Number(isProse(left, lexicon)) + Number(isProse(right, lexicon));
   if (proseCount > 0) return proseCount === 1 && right.gap === Gap.Wrap;
-  return context.lostCommas > 0 && isLostComma(left, right, context);
-}
-
-/** Unknown words may hold several names: divides them after each word that may end one. */
-function divide(segment: Segment, lexicon: Lexicon): Segment[] {
-  if (segment.ingredient || segment.marker || isProse(segment, lexicon)) return [segment];
-  const parts: Segment[] = [];
-  let from = 0;
-  segment.words.forEach(({ key }, index) => {
-    if (index < segment.words.length - 1 && !endsName(key, lexicon) && !/^\d+$/.test(key)) return;
-    parts.push(segmentOf(segment.words.slice(from, index + 1), null));
-    from = index + 1;
-  });
-  return parts;
+  return isLostComma(left, right, context);
 }
 
 function countLostCommas(segments: Segment[]): number {
   const lost = segments.filter(({ gap, ingredient }, index) => {
-    if (!ingredient || (gap !== Gap.Space && gap !== Gap.Wrap)) return false;
+    if (!ingredient || !isSpace(gap)) return false;
     const left = segments[index - 1];
     return left?.ingredient && left.ingredient.id !== ingredient.id && !isOpenEnded(left);
   });
   // A lone long name can be made of shorter ones, and shows nothing about commas.
-  return segments.length > 6 ? lost.length : 0;
+  return segments.length > 6 || segments.some(({ gap }) => gap === Gap.Comma) ? lost.length : 0;
 }
 
 function joinWhere(
@@ -177,9 +178,12 @@ function joinWhere(
  * evidence, since "Coconut Oil" is also a part of "Coconut Oil PEG-10 Esters".
  */
 export function settle(found: Segment[], lexicon: Lexicon): Segment[] {
-  const context = { lexicon, lostCommas: countLostCommas(found) };
-  const divided =
-    context.lostCommas > 0 ? found.flatMap((segment) => divide(segment, lexicon)) : found;
+  const lostCommas = countLostCommas(found);
+  const odds = weighSpaces(found, lexicon);
+  const loss = (lostCommas + UNSEEN_LOSS) / Math.max(found.length, SHORTEST_SAMPLE);
+  const bar = lostCommas > 1 ? 0 : Math.log(FITTED_LOSS / loss);
+  const context = { lexicon, lostCommas, odds, bar };
+  const divided = divide(found, lexicon, (word) => (odds.get(word) ?? -Infinity) > bar);
   // Unknown words take what follows them first, so that the name before them meets the whole.
   const grown = joinWhere(
     divided,

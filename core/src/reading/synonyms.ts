@@ -64,7 +64,9 @@ function settleSlashes(parts: Segment[], lexicon: Lexicon): Segment[] {
     !PLANT_FORMS.has(lastKey(first)) &&
     PLANT_FORMS.has(lastKey(last)) &&
     firstKey(first) !== firstKey(last);
-  if (isCompound || sharesForm || isOpenEnded(best)) return whole();
+  // In "Zinc/Calcium/Silver Oxides", the plural belongs to every part and is no slip.
+  const sharesPlural = last.edits > 0 && lastKey(last).endsWith('s') && parts.length > 2;
+  if (isCompound || sharesForm || sharesPlural || isOpenEnded(best)) return whole();
 
   const rivals = others.filter(
     (part) =>

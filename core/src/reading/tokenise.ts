@@ -39,6 +39,7 @@ const JOINERS = new Set(['and', 'et', 'und']);
 const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit', 'sp', 'g', 'incl']);
 const MAY_VARY = /[^ -~\n]|sulph|inium|our|sed|erine/;
 const SPACE = 32;
+const SHORTEST_COLUMN = 6;
 const NO_ASIDES = new Map<number, number>();
 
 const isLetter = (code: number) => (code >= 97 && code <= 122) || code > 191 || isDigit(code);
@@ -68,6 +69,13 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (/[/\\]/.test(gap)) return Gap.Slash;
   if (gap.includes('-')) return Gap.Glued;
   return gap.includes('\n') ? Gap.Wrap : Gap.Space;
+}
+
+/** Most names have several words, so a long column of single ones is broken at every space. */
+function hasWordALine(cleaned: string): boolean {
+  const lines = cleaned.split('\n').filter((line) => line.trim() !== '');
+  const longer = lines.filter((line) => /\w +\w/.test(line));
+  return lines.length >= SHORTEST_COLUMN && longer.length * 10 < lines.length;
 }
 
 /** A line break separates items unless a line beside it has separators of its own. */
@@ -188,6 +196,6 @@ export function tokenise(text: string): Word[] {
   const isNumbered = FIRST_ITEM_NUMBERS.test(cleaned);
   const scanner = new Scanner({ cleaned, asides, isNumbered, mayVary: MAY_VARY.test(cleaned) });
   const words = scanner.scan(0, cleaned.length, markers);
-  if (cleaned.includes('\n')) promoteLineBreaks(words, cleaned);
+  if (cleaned.includes('\n') && !hasWordALine(cleaned)) promoteLineBreaks(words, cleaned);
   return words;
 }

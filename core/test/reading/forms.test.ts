@@ -168,3 +168,15 @@ describe('may contain', () => {
     );
   });
 });
+
+describe('a column of single words', () => {
+  test('joins the words of one name', () => {
+    const column = 'Aqua Glycerin Hydrogenated Coconut Oil Mica Silica'.replaceAll(' ', '\n');
+    expect(reading(column)).toBe('Aqua | Glycerin | Hydrogenated Coconut Oil | Mica | Silica');
+  });
+
+  test('keeps one-word names apart, and an unknown word in its place', () => {
+    const column = 'Aqua Glycerin Qwzzt Mica Silica Talc'.replaceAll(' ', '\n');
+    expect(reading(column)).toBe('Aqua | Glycerin | ?Qwzzt | Mica | Silica | Talc');
+  });
+});
