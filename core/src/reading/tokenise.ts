@@ -40,6 +40,7 @@ const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit', 'sp', 'g', 'incl
 const MAY_VARY = /[^ -~\n]|sulph|inium|our|sed|erine/;
 const SPACE = 32;
 const SHORTEST_COLUMN = 6;
+const PART_OF_A_NAME = /(?:yl|ic|ed|ium|oil|extract|acid|wax|butter|esters?|polymer|\d)\s*$/;
 const NO_ASIDES = new Map<number, number>();
 
 const isLetter = (code: number) => (code >= 97 && code <= 122) || code > 191 || isDigit(code);
@@ -71,11 +72,12 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   return gap.includes('\n') ? Gap.Wrap : Gap.Space;
 }
 
-/** Most names have several words, so a long column of single ones is broken at every space. */
+/** A long column of single words, some of them no name alone, is broken at every space. */
 function hasWordALine(cleaned: string): boolean {
   const lines = cleaned.split('\n').filter((line) => line.trim() !== '');
   const longer = lines.filter((line) => /\w +\w/.test(line));
-  return lines.length >= SHORTEST_COLUMN && longer.length * 10 < lines.length;
+  const isColumn = lines.length >= SHORTEST_COLUMN && longer.length * 10 < lines.length;
+  return isColumn && lines.some((line) => PART_OF_A_NAME.test(line));
 }
 
 /** A line break separates items unless a line beside it has separators of its own. */
