@@ -5,7 +5,7 @@ import type { Strip } from './strips';
 import type { View } from './view';
 
 const LEAST_CONFIDENCE = 0.5;
-const SURE_FROM = 0.75;
+const SURE_FROM = 0.85;
 
 /** Reads quickly, and again in finer detail if it looks like ingredients but is doubtful. */
 async function readStrip(engine: Engine, view: View, strip: Strip): Promise<Reading> {
