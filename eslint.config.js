@@ -36,8 +36,11 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
-  // Expo loads its config plugins as CommonJS.
-  { files: ['frontend/plugins/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Expo loads its config files as CommonJS.
+  {
+    files: ['frontend/plugins/**', 'frontend/metro.config.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['frontend/src/**'], extends: [reactHooks.configs.flat.recommended] },
 
   forbidImports('core/src/**', [

@@ -39,7 +39,7 @@ const STEPS = {
     inputs: [
       'package-lock.json',
       ...['core/src', 'core/generated', 'ocr/src', 'ocr/browser'],
-      ...['src', 'public', 'generated', 'modules', 'scripts', 'app.json'].map(
+      ...['src', 'public', 'generated', 'modules', 'scripts', 'app.json', 'metro.config.js'].map(
         (path) => `frontend/${path}`,
       ),
     ],
