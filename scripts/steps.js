@@ -21,9 +21,22 @@ const STEPS = {
     output: 'core/generated',
     command: 'npx tsx core/scripts/build-table.ts',
   },
-  recogniser: {
+  networks: {
     needs: ['install'],
-    inputs: ['package-lock.json', 'ocr/src', 'ocr/scripts', 'ocr/browser', 'ocr/node'],
+    inputs: ['package-lock.json', 'ocr/compiler', 'ocr/kernels', 'ocr/src'],
+    output: 'ocr/generated/models',
+    command: 'npx tsx ocr/scripts/compile.ts',
+  },
+  recogniser: {
+    needs: ['networks'],
+    inputs: [
+      'package-lock.json',
+      'ocr/generated/models',
+      'ocr/src',
+      'ocr/scripts',
+      'ocr/browser',
+      'ocr/node',
+    ],
     output: 'frontend/public/ocr',
     command: 'npx tsx ocr/scripts/pack.ts',
   },
@@ -47,13 +60,14 @@ const STEPS = {
     command: 'npx tsx frontend/scripts/build-web.ts',
   },
   command: {
-    needs: ['table'],
+    needs: ['table', 'networks'],
     inputs: [
       'package-lock.json',
       'core/src',
       'core/generated',
       'ocr/src',
       'ocr/node',
+      'ocr/generated/models',
       'backend/src',
       'backend/data',
       'backend/migrations',

@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import { readdirSync, rmSync, mkdirSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync, mkdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { dependencies } from '../../package.json';
 
@@ -10,6 +10,7 @@ const workers = readdirSync('backend/src', { recursive: true, encoding: 'utf8' }
 mkdirSync('dist', { recursive: true });
 for (const file of readdirSync('dist').filter((name) => name.endsWith('.js')))
   rmSync(`dist/${file}`);
+cpSync('ocr/generated/models', 'dist/models', { recursive: true });
 
 await build({
   entryPoints: [

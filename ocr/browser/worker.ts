@@ -40,7 +40,7 @@ const roles = {
   async runNetworks(assets: Assets) {
     return proxy(
       await startNetworks({
-        runtime: await bytesOf(assets.runtime),
+        kernels: await bytesOf(assets.kernels),
         detector: await bytesOf(assets.detector),
         recogniser: await bytesOf(assets.recogniser),
       }),

@@ -1,6 +1,6 @@
 import { SAMPLES_PER_HEIGHT, strokeDensity } from './ink';
-import type { Planes } from './networks';
 import { clamp } from './numbers';
+import type { Pixels } from './pixels';
 import { widthOf, type Strip } from './strips';
 import type { Column, View } from './view';
 
@@ -23,7 +23,7 @@ const MOST_DENSITY = 16;
  * Straightens a strip into the recogniser's input, giving every letter about the same width.
  * That opens out condensed type and the sides of a bottle, and saves time on wide type.
  */
-export function flatten(view: View, strip: Strip, { rows, columnsPerEdge }: Detail): Planes {
+export function flatten(view: View, strip: Strip, { rows, columnsPerEdge }: Detail): Pixels {
   const densities = strokeDensity(view, strip).map((density) =>
     clamp(density, LEAST_DENSITY, MOST_DENSITY),
   );

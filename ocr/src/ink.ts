@@ -29,7 +29,7 @@ function strokeEdges(view: View, strip: Strip): Float32Array {
   const { data } = view.sample(columns, ROWS, spacing);
   const edges = new Float32Array(length);
   for (let row = 0; row < ROWS; row++) {
-    const at = (plane: number, index: number) => data[(plane * ROWS + row) * length + index]!;
+    const at = (channel: number, index: number) => data[4 * (row * length + index) + channel]!;
     const light = edges.map((_, index) => at(0, index) + 2 * at(1, index) + at(2, index));
     const background = movingMean(light, SAMPLES_PER_HEIGHT / 2);
     const swings = light.map((value, index) => value - background[index]!);

@@ -98,12 +98,7 @@ async function isUpsideDown(engine: Engine, { view, strips }: Survey): Promise<b
   const upright = await legibility(samples.slice(0, 3));
   if (upright.filter((score) => score > 0.85).length >= 2) return false;
   upright.push(...(await legibility(samples.slice(3))));
-  for (const { data, width, height } of samples) {
-    for (let plane = 0; plane < 3; plane++) {
-      data.subarray(plane * width * height, (plane + 1) * width * height).reverse();
-    }
-  }
-  return sum(await legibility(samples)) > 1.2 * sum(upright);
+  return sum(await legibility(samples.map((line) => turn(line, 2)))) > 1.2 * sum(upright);
 }
 
 async function surveyUpright(engine: Engine, look: Look): Promise<Survey> {

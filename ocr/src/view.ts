@@ -1,4 +1,3 @@
-import type { Planes } from './networks';
 import { clamp, type Point } from './numbers';
 import { halve, type Pixels } from './pixels';
 
@@ -50,12 +49,12 @@ export class View {
   }
 
   /** Samples an image column by column. `spacing` is the photo pixels that one sample stands for. */
-  sample(columns: Column[], height: number, spacing: number): Planes {
+  sample(columns: Column[], height: number, spacing: number): Pixels {
     const level = this.levelFor(spacing);
     const { data: source, width: sourceWidth, height: sourceHeight } = this.sizes[level]!;
     const [cos, sin] = [this.cos / 2 ** level, this.sin / 2 ** level];
     const width = columns.length;
-    const data = new Float32Array(3 * width * height);
+    const data = new Uint8Array(4 * width * height);
     for (let row = 0; row < height; row++) {
       for (let column = 0; column < width; column++) {
         const { x, top, step } = columns[column]!;
@@ -69,8 +68,7 @@ export class View {
           const below = above + sourceWidth * 4;
           const upper = source[above]! + (source[above + 4]! - source[above]!) * across;
           const lower = source[below]! + (source[below + 4]! - source[below]!) * across;
-          data[((2 - channel) * height + row) * width + column] =
-            (upper + (lower - upper) * down) / 127.5 - 1;
+          data[4 * (row * width + column) + channel] = upper + (lower - upper) * down + 0.5;
         }
       }
     }

@@ -13,7 +13,7 @@ export class PhotoError extends Error {
 }
 
 async function startWorkers() {
-  const workerData = await loadModels();
+  const workerData = await loadModels(new URL('./models/', import.meta.url));
   const workers = Array.from(
     { length: workerCount(availableParallelism()) },
     () => new Worker(new URL('./photo.worker.js', import.meta.url), { workerData }),
