@@ -9,6 +9,7 @@ import { createLabelReader, type LabelReader } from '@porescore/core/reading';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { bulkStorage } from '@/device/storage';
+import { rememberReadings } from '@/lib/rememberReadings';
 import { call } from './client';
 import { ConnectionLost } from './errors';
 
@@ -25,6 +26,11 @@ interface Loaded {
   reader: LabelReader;
 }
 
+const withReader = (table: IngredientTable): Loaded => ({
+  table,
+  reader: rememberReadings(createLabelReader(table)),
+});
+
 const useLoaded = create<Partial<Loaded>>(() => ({}));
 let refreshing: Promise<unknown> | undefined;
 
@@ -40,7 +46,7 @@ async function load(): Promise<Loaded> {
   if (table && reader) return { table, reader };
   const newest =
     saved?.replaces === bundledTable.version ? unpackTable(saved.packed) : bundledTable;
-  const loaded = { table: newest, reader: createLabelReader(newest) };
+  const loaded = withReader(newest);
   useLoaded.setState(loaded);
   return loaded;
 }
@@ -50,7 +56,7 @@ async function download(): Promise<void> {
   const table = await call(getIngredients, {}, { headers: { 'If-None-Match': `"${version}"` } });
   if (table.version === version) return;
   const { bundledTable } = await importTable();
-  useLoaded.setState({ table, reader: createLabelReader(table) });
+  useLoaded.setState(withReader(table));
   await bulkStorage.set(KEY, {
     replaces: bundledTable.version,
     packed: packTable(table),

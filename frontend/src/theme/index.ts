@@ -1,4 +1,5 @@
 export type { GlyphName } from './iconNames';
+export * from './inks';
 export * from './metrics';
 export * from './palettes';
 export * from './scheme';

@@ -7,11 +7,12 @@ import {
   sizes,
   spacing,
   themedStyles,
-  usePalette,
+  useInks,
   type GlyphName,
+  type Ink,
 } from '@/theme';
 import { Icon } from './Icon';
-import { colorOf, Text, type Ink } from './Text';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const INKS = {
@@ -34,7 +35,7 @@ export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
 export function ActionButton(props: ActionButtonProps) {
   const { label, variant = 'primary', icon, compact, busy, disabled, style, ...rest } = props;
   const styles = useStyles();
-  const palette = usePalette();
+  const inks = useInks();
   const ink = INKS[variant];
   return (
     <Touchable
@@ -52,7 +53,7 @@ export function ActionButton(props: ActionButtonProps) {
         />
       )}
       {busy ? (
-        <ActivityIndicator aria-hidden color={colorOf(ink, palette)} />
+        <ActivityIndicator aria-hidden color={inks[ink].color} />
       ) : (
         icon && <Icon name={icon} size={compact ? 17 : 20} color={ink} />
       )}
@@ -72,7 +73,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({ icon, label, color, style, ...rest }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} style={[{ alignItems: 'center' }, style]} {...rest}>
+    <Touchable aria-label={label} style={[useStyles().iconButton, style]} {...rest}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );
@@ -91,6 +92,7 @@ const useStyles = themedStyles((palette) => ({
   },
   compact: { minHeight: sizes.target, gap: 6, borderRadius: radii.round },
   label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center' },
   primary: { boxShadow: fixedColors.actionShadow },
   outline: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.border },
   soft: { backgroundColor: palette.selected },

@@ -1,13 +1,10 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import { usePalette, type GlyphName } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { useInks, type GlyphName, type Ink } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 import glyphs from '../../../generated/icons.json';
-import { colorOf, type Ink } from './Text';
 
 const Glyph = createIconSet<GlyphName, 'icons'>(glyphs, 'icons', fontFiles.icons);
-
-// In a browser, unpositioned text is painted beneath a positioned sibling.
-const ABOVE_GRADIENTS = { position: 'relative' } as const;
 
 interface IconProps {
   name: GlyphName;
@@ -17,14 +14,10 @@ interface IconProps {
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
-  const palette = usePalette();
-  return (
-    <Glyph
-      aria-hidden
-      name={name}
-      size={size}
-      color={colorOf(color, palette)}
-      style={ABOVE_GRADIENTS}
-    />
-  );
+  return <Glyph aria-hidden name={name} size={size} style={[useInks()[color], styles.icon]} />;
 }
+
+const styles = StyleSheet.create({
+  // In a browser, unpositioned text is painted beneath a positioned sibling, such as a gradient.
+  icon: { position: 'relative' },
+});

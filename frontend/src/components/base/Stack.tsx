@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, usePalette } from '@/theme';
 
 interface StackProps extends ViewProps {
@@ -7,23 +7,14 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-const spaced = (gap: NonNullable<StackProps['gap']>, grow?: boolean) => [
-  gap !== 'none' && { gap: spacing[gap] },
-  grow && { flex: 1 },
-];
-
 export function Column({ gap = 'md', grow, style, ...rest }: StackProps) {
-  return <View style={[spaced(gap, grow), style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ gap = 'md', grow, wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
   return (
     <View
-      style={[
-        { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' },
-        spaced(gap, grow),
-        style,
-      ]}
+      style={[styles.row, gaps[gap], wrap && styles.wrap, grow && styles.grow, style]}
       {...rest}
     />
   );
@@ -32,3 +23,14 @@ export function Row({ gap = 'md', grow, wrap, style, ...rest }: StackProps & { w
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: usePalette().divider }} />;
 }
+
+// On the web a sheet's styles become classes once; inline ones are worked out at every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

@@ -1,29 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import {
-  fixedColors,
-  textStyles,
-  usePalette,
-  type Palette,
-  type TextVariant,
-  type Tone,
-} from '@/theme';
-
-export type Ink = 'text' | 'secondary' | 'link' | 'danger' | 'onBrand' | 'onPhoto' | Tone;
-
-export function colorOf(ink: Ink, palette: Palette): string {
-  switch (ink) {
-    case 'text':
-    case 'secondary':
-    case 'link':
-    case 'danger':
-      return palette[ink];
-    case 'onBrand':
-    case 'onPhoto':
-      return fixedColors[ink];
-    default:
-      return palette.tones[ink].text;
-  }
-}
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { textStyles, useInks, type Ink, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -41,18 +17,15 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const palette = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      style={[
-        textStyles[variant],
-        { color: colorOf(color, palette) },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });

@@ -2,9 +2,13 @@ import { useDeferredValue, useMemo, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import type { Choices } from '@porescore/core/reading';
 import { useLabelReader } from '@/api/ingredients';
-import { Column, Field, Notice } from '@/components/base';
+import { Column, Field } from '@/components/base';
+import { useSettled } from '@/hooks/useSettled';
 import { describeRecognition, problemWith } from '@/lib/labels';
+import { CutOffNotice } from './CutOffNotice';
 import { ListChooser } from './ListChooser';
+
+const TYPING_PAUSE_MS = 750;
 
 interface LabelInputProps {
   text: string;
@@ -24,7 +28,9 @@ export function LabelInput(props: LabelInputProps) {
   const reader = useLabelReader();
   const typed = useDeferredValue(text);
   const reading = useMemo(() => reader?.read(typed, choices), [reader, typed, choices]);
-  const cutOff = useMemo(() => reader?.outline(typed).cutOff, [reader, typed]);
+  // A list that is still being typed is cut off at every comma.
+  const settled = useSettled(text, TYPING_PAUSE_MS);
+  const cutOff = useMemo(() => reader?.outline(settled).cutOff, [reader, settled]);
 
   const reason = reading?.noScoreReason;
   // Half-typed text is often no list yet, so only these two are pointed out before a submit.
@@ -49,11 +55,8 @@ export function LabelInput(props: LabelInputProps) {
         style={{ height: 148 }}
         {...field}
       />
-      {warnsOfCutOff && reading?.band && (cutOff?.atStart || cutOff?.atEnd) && (
-        <Notice
-          tone="caution"
-          message={`The list looks cut off at the ${cutOff.atStart ? 'start' : 'end'}. A partial list can score higher than the whole one.`}
-        />
+      {warnsOfCutOff && settled === text && reading?.band && (cutOff?.atStart || cutOff?.atEnd) && (
+        <CutOffNotice at={cutOff.atStart ? 'start' : 'end'} />
       )}
       {reading && <ListChooser reading={reading} onChoose={onChooseList} />}
     </Column>

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import { useMe } from '@/api/account';
 import { refreshProfiles, useMemberProfile } from '@/api/community/people';
 import { useWaitingWrites } from '@/api/sync';
-import { IconButton, MenuRow } from '@/components/base';
-import { MenuCard } from '@/components/base/MenuCard';
+import { IconButton, MenuCard, MenuRow } from '@/components/base';
 import { ProfileLayout } from './ProfileLayout';
 
 export function OwnProfileScreen() {

@@ -1,14 +1,12 @@
-import { FREE_SCANS } from '@porescore/core/allowance';
+import { FREE_SCANS, type Allowance } from '@porescore/core/allowance';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
-import { useScanAllowance } from '@/api/scans';
+import { memo, useDeferredValue } from 'react';
+import { useScanAllowance } from '@/api/allowance';
 import { ActionButton, Column, Icon, Row, Text } from '@/components/base';
 import { describeNextScan } from './wording';
 
-export function AllowanceLine() {
+const Line = memo(function Line({ allowance }: { allowance: Allowance }) {
   const navigation = useNavigation();
-  // Deferred, since formatting its first date would hold up the result that is opening.
-  const allowance = useDeferredValue(useScanAllowance());
   const { remaining } = allowance;
 
   if (remaining === null) {
@@ -41,4 +39,9 @@ export function AllowanceLine() {
       />
     </Row>
   );
+});
+
+export function AllowanceLine() {
+  // Deferred, so that counting a scan never holds up the result that is opening.
+  return <Line allowance={useDeferredValue(useScanAllowance())} />;
 }

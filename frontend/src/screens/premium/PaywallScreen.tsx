@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { openPage } from '@/api/pages';
 import { useShop } from '@/api/premium/shop';
 import { useHasPremium } from '@/api/premium/standing';
-import { useScanAllowance } from '@/api/scans';
+import { useScanAllowance } from '@/api/allowance';
 import { ActionButton, Column, Notice, Pill, Row, Screen, Text, toast } from '@/components/base';
 import { LoadingView } from '@/components/state';
 import type { Offer } from '@/device/billing';

@@ -8,7 +8,7 @@ import type { LabelReader } from '@porescore/core/reading';
 import { useMe } from '@/api/account';
 import { useLabelReader } from '@/api/ingredients';
 import { useEditProduct, useProduct } from '@/api/products';
-import { useScanAllowance } from '@/api/scans';
+import { useScanAllowance } from '@/api/allowance';
 import { ActionButton, Panel, FormField, Notice, Screen, toast } from '@/components/base';
 import { CategorySegments } from '@/components/domain/CategorySegments';
 import { LabelInput } from '@/components/domain/LabelInput';

@@ -6,7 +6,8 @@ import { LoadingView, QueryStates } from '@/components/state';
 
 interface PendingLabelProps {
   title: string;
-  query: ComponentProps<typeof QueryStates>['query'];
+  /** Absent where the label is at hand. */
+  query?: ComponentProps<typeof QueryStates>['query'];
 }
 
 /** Stands in until a label and the ingredient table have both loaded. Either can fail. */
@@ -18,7 +19,9 @@ export function PendingLabel({ title, query }: PendingLabelProps) {
   });
   return (
     <Screen title={title}>
-      <QueryStates query={query.data ? table : query}>{() => <LoadingView />}</QueryStates>
+      <QueryStates query={query && !query.data ? query : table}>
+        {() => <LoadingView />}
+      </QueryStates>
     </Screen>
   );
 }

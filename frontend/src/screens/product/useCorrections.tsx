@@ -5,7 +5,7 @@ import type { Product } from '@porescore/core/contract/products';
 import type { Choices, LabelReader } from '@porescore/core/reading';
 import { countOf } from '@porescore/core/wording';
 import { messageOf } from '@/api/errors';
-import { useScanAllowance } from '@/api/scans';
+import { useScanAllowance } from '@/api/allowance';
 import { ConfirmDialog, toast } from '@/components/base';
 import { describeScoreChange, withWord } from '@/lib/labels';
 

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import type { Choices, LabelReader } from '@porescore/core/reading';
 import { useLabelReader } from '@/api/ingredients';
-import { correctScan, useScan, type ScanView } from '@/api/scans';
+import { correctScan, useMissingScan, useScan, type ScanView } from '@/api/scans';
 import { ActionButton } from '@/components/base';
+import { CutOffNotice } from '@/components/domain/CutOffNotice';
 import type { ScreenProps } from '@/navigation/types';
 import { LabelReport } from '@/screens/product/LabelReport';
 import { PendingLabel } from '@/screens/product/PendingLabel';
@@ -30,7 +32,21 @@ function EditTextButton({ scan }: { scan: ScanView }) {
   return <ActionButton variant="soft" icon="create-outline" label="Edit the text" onPress={edit} />;
 }
 
-function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
+interface ResultProps {
+  scan: ScanView;
+  reader: LabelReader;
+  isPhotoCutOff: boolean;
+}
+
+/** An unread first name also looks like a lost start, too often to repeat that warning here. */
+function PartialListNotice({ scan: { ingredientsRaw }, reader, isPhotoCutOff }: ResultProps) {
+  const { atEnd } = useMemo(() => reader.outline(ingredientsRaw).cutOff, [reader, ingredientsRaw]);
+  if (isPhotoCutOff) return <CutOffNotice />;
+  return atEnd && <CutOffNotice at="end" />;
+}
+
+function Result(props: ResultProps) {
+  const { scan, reader } = props;
   const navigation = useNavigation();
   const { id, product } = scan;
   const save = async (choices: Choices) => (await correctScan(id, choices)).outcome !== 'limit';
@@ -55,7 +71,7 @@ function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
       }
       notices={(reading) => (
         <>
-          {reading.band === null && <EditTextButton scan={scan} />}
+          {reading.band ? <PartialListNotice {...props} /> : <EditTextButton scan={scan} />}
           {product.name !== null && !scan.waiting && (
             <LabelDifference scanId={id} product={product} reader={reader} reading={reading} />
           )}
@@ -65,9 +81,15 @@ function Result({ scan, reader }: { scan: ScanView; reader: LabelReader }) {
   );
 }
 
+function PendingResult({ scanId }: { scanId: string }) {
+  return <PendingLabel title={TITLE} query={useMissingScan(scanId)} />;
+}
+
 export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>) {
-  const scan = useScan(route.params.scanId);
+  const { scanId, photo } = route.params;
+  const scan = useScan(scanId);
   const reader = useLabelReader();
-  if (scan.data && reader) return <Result scan={scan.data} reader={reader} />;
-  return <PendingLabel title={TITLE} query={scan} />;
+  if (!scan) return <PendingResult scanId={scanId} />;
+  if (!reader) return <PendingLabel title={TITLE} />;
+  return <Result scan={scan} reader={reader} isPhotoCutOff={photo === 'cut-off'} />;
 }

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, Screen } from '@/components/base';
-import { OfflineBanner } from '@/components/state';
+import { ErrorNotice, OfflineBanner } from '@/components/state';
 import { LabelCapture } from '@/screens/camera/LabelCapture';
 import { AllowanceLine } from '@/screens/premium/AllowanceLine';
 import { useScanDraft } from '@/store/scanDraft';
 import { DraftLabelCard } from './DraftLabelCard';
 import { DraftProductCard } from './DraftProductCard';
 import { RecentScans } from './RecentScans';
-import { SubmitDraft } from './SubmitDraft';
-import type { DraftErrors } from './useSubmitDraft';
+import { useSubmitDraft, type DraftErrors } from './useSubmitDraft';
 
 const NO_ERRORS: DraftErrors = {};
 
@@ -22,10 +21,10 @@ export function ScanScreen() {
   const [errors, setErrors] = useState(NO_ERRORS);
   useEffect(() => useScanDraft.subscribe(() => setErrors(NO_ERRORS)), []);
 
-  const showErrors = (found: DraftErrors) => {
+  const { submit, failure } = useSubmitDraft((found) => {
     setErrors(found);
     (found.text ? textRef : found.name ? nameRef : brandRef).current?.focus();
-  };
+  });
 
   return (
     <Screen
@@ -40,7 +39,12 @@ export function ScanScreen() {
           onPress={() => navigation.navigate('ProductSearch')}
         />
       }
-      footer={<SubmitDraft onInvalid={showErrors} />}
+      footer={
+        <>
+          <ErrorNotice error={failure} onRetry={submit} />
+          <ActionButton label="Get Pore Score" onPress={submit} />
+        </>
+      }
     >
       <AllowanceLine />
       <OfflineBanner message="Scoring still works. Your scans are sent when you are back online." />

@@ -3,7 +3,8 @@ import { ProductSearchScreen } from './ProductSearchScreen';
 import { ScanResultScreen } from './ScanResultScreen';
 
 export type ScanRoutes = {
-  ScanResult: { scanId: string };
+  /** `photo` is what the camera saw, which the tidied text of its list no longer shows. */
+  ScanResult: { scanId: string; photo?: 'cut-off' };
   ProductSearch: undefined;
 };
 

@@ -1,10 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { brandSchema, productNameSchema } from '@porescore/core/contract/products';
-import { refreshMe } from '@/api/account';
+import { flattenError } from 'zod';
+import { newProductSchema } from '@porescore/core/contract/products';
+import { isAtLimit } from '@/api/allowance';
 import { loadLabelReader } from '@/api/ingredients';
-import { submitScan, useScanAllowance } from '@/api/scans';
+import { submitScan } from '@/api/scans';
 import { problemWith } from '@/lib/labels';
+import { session as photoSession } from '@/screens/camera/session';
 import { clearDraft, useScanDraft } from '@/store/scanDraft';
 
 export type DraftErrors = Partial<Record<'text' | 'name' | 'brand', string>>;
@@ -14,7 +16,6 @@ const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => se
 /** Scores the draft, which is cleared only once it has a score. */
 export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
   const navigation = useNavigation();
-  const atLimit = useScanAllowance().remaining === 0;
   const [failure, setFailure] = useState<unknown>();
   const isSubmitting = useRef(false);
   const awaitsPurchase = useRef(false);
@@ -27,37 +28,33 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
   async function score() {
     const draft = useScanDraft.getState();
     const reading = (await loadLabelReader()).read(draft.text, { list: draft.list });
-    const name = productNameSchema.safeParse(draft.name);
-    const brand = brandSchema.safeParse(draft.brand);
     const problem = problemWith(reading);
-    if (problem || !name.success || !brand.success) {
-      return onInvalid({
-        text: problem,
-        name: name.error?.issues[0]?.message,
-        brand: brand.error?.issues[0]?.message,
-      });
-    }
-
-    const submitted = await submitScan({
+    const scan = newProductSchema.safeParse({
       ingredientsRaw: draft.text,
       category: draft.category,
-      name: name.data || undefined,
-      brand: brand.data || undefined,
-      choices: reading.listIndex > 0 ? { list: reading.listIndex } : {},
+      name: draft.name.trim() || undefined,
+      brand: draft.brand.trim() || undefined,
+      choices: reading.listIndex > 0 ? { list: reading.listIndex } : undefined,
     });
+    if (problem || !scan.success) {
+      const { name, brand } = scan.error ? flattenError(scan.error).fieldErrors : {};
+      return onInvalid({ text: problem, name: name?.[0], brand: brand?.[0] });
+    }
+
+    const submitted = await submitScan(scan.data);
     if (submitted.outcome === 'limit') return openPaywall();
-    navigation.navigate('ScanResult', { scanId: submitted.scanId });
+    const isCutOff = photoSession.store.getState().missing.length > 0;
+    navigation.navigate('ScanResult', {
+      scanId: submitted.scanId,
+      ...(isCutOff && { photo: 'cut-off' }),
+    });
     // Clearing redraws this screen, which can wait until the score is in view.
     await afterPaint();
     if (reading.poreScore !== null) clearDraft();
   }
 
   function submit() {
-    if (atLimit) {
-      // Premium may have been bought on another device, which the Paywall then shows.
-      void Promise.allSettled([refreshMe()]);
-      return openPaywall();
-    }
+    if (isAtLimit()) return openPaywall();
     if (isSubmitting.current) return;
     isSubmitting.current = true;
     void score()
@@ -65,15 +62,12 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
       .finally(() => (isSubmitting.current = false));
   }
 
-  const isFocused = useIsFocused();
   const resumeAfterPaywall = useEffectEvent(() => {
-    const resumes = awaitsPurchase.current && !atLimit;
+    const resumes = awaitsPurchase.current && !isAtLimit();
     awaitsPurchase.current = false;
     if (resumes) submit();
   });
-  useEffect(() => {
-    if (isFocused) resumeAfterPaywall();
-  }, [isFocused]);
+  useEffect(() => navigation.addListener('focus', () => resumeAfterPaywall()), [navigation]);
 
   return { submit, failure };
 }

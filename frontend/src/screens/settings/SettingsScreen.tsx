@@ -1,7 +1,6 @@
 import { useMe } from '@/api/account';
 import { openPage } from '@/api/pages';
-import { MenuRow, Screen, Text } from '@/components/base';
-import { MenuCard } from '@/components/base/MenuCard';
+import { MenuCard, MenuRow, Screen, Text } from '@/components/base';
 import { OfflineBanner } from '@/components/state';
 import type { ScreenProps } from '@/navigation/types';
 import { SubscriptionSection } from '@/screens/premium/SubscriptionSection';
