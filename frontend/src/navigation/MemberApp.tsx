@@ -41,10 +41,10 @@ export default function MemberApp() {
   const { id, handle } = useMe();
   useEffect(() => keepDraftFor(id), [id]);
 
-  if (handle === null) return <Navigator routes={setupRoutes} home="ProfileSetup" />;
+  if (handle === null) return <Navigator key="setup" routes={setupRoutes} home="ProfileSetup" />;
   return (
     <>
-      <Navigator routes={routes} home="Tabs" nestedPaths={nestedPaths} />
+      <Navigator followsLaunchLink routes={routes} home="Tabs" nestedPaths={nestedPaths} />
       <SyncNotice />
       <PurchaseWatcher />
       <LiveUpdates />

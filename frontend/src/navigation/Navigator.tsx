@@ -1,14 +1,16 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   type InitialState,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useContext, useMemo, type ComponentType } from 'react';
+import { useContext, useMemo, useState, type ComponentType } from 'react';
 import { SchemeContext, usePalette } from '@/theme';
+import { takeLaunchPath } from './launchLink';
 import { navigationRef } from './navigationRef';
 import type { AppRoutes, RouteEntry } from './types';
 
@@ -26,9 +28,12 @@ interface NavigatorProps {
   /** Paths of the navigators nested in `routes`. */
   nestedPaths?: Record<string, { screens: Record<string, string> }>;
   initialState?: InitialState;
+  /** Opens the link that launched the app, even where signing in came between. */
+  followsLaunchLink?: boolean;
 }
 
-export function Navigator({ routes, home, nestedPaths, initialState }: NavigatorProps) {
+export function Navigator(props: NavigatorProps) {
+  const { routes, home, nestedPaths } = props;
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
 
@@ -45,6 +50,11 @@ export function Navigator({ routes, home, nestedPaths, initialState }: Navigator
       config: { initialRouteName: home, screens: { ...Object.fromEntries(paths), ...nestedPaths } },
     };
   }, [routes, home, nestedPaths]);
+
+  const [initialState] = useState(() => {
+    const path = props.followsLaunchLink && takeLaunchPath();
+    return path ? getStateFromPath(path, linking.config) : props.initialState;
+  });
 
   return (
     <NavigationContainer
