@@ -78,6 +78,8 @@ test('a share reaches a follower’s open feed live, once, and can be deleted', 
   await secondSocket;
   await expect(shown(anas, 'Follow people to see their finds')).toBeVisible();
 
+  // As over plain HTTP on a local network.
+  await page.evaluate(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
   await button(page, 'Share').click();
   await button(page, 'Send to another app').click();
   await expect(shown(page, /^Copied/)).toBeVisible();

@@ -6,6 +6,7 @@ import {
   button,
   expect,
   field,
+  hastenTimeouts,
   openAs,
   openTab,
   PASSWORD,
@@ -96,6 +97,7 @@ test('two tabs share the queue, and a refused write is shown', async ({
 
 test('a connection that hangs counts as offline', async ({ page, member }) => {
   await openWithTable(page, member);
+  const timeouts = await hastenTimeouts(page);
   const hanging: Route[] = [];
   await page.route('**/api/**', (route) => void hanging.push(route));
   await scanLabel(page, CREAM, { name: 'Basement gel', brand: member.handle });
@@ -105,6 +107,7 @@ test('a connection that hangs counts as offline', async ({ page, member }) => {
   const banner = page.getByRole('status').getByText('You are offline');
   await expect(banner).toBeVisible({ timeout: 40_000 });
 
+  await timeouts.restore();
   await page.route('**/api/**', (route) => route.continue());
   await Promise.allSettled(hanging.map((route) => route.abort()));
   await expect.poll(() => shelfOnServer(member), { timeout: 40_000 }).toHaveLength(1);

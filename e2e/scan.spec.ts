@@ -26,6 +26,7 @@ test('check 1: a typed list scores 70 in the caution band', async ({ page, membe
   await expect(verdict).toContainText('1 flag');
   await expect(button(page, /^Isopropyl Myristate, 2nd: 5 × 6 = −30/)).toBeVisible();
   await expect(shown(page, DISCLAIMER)).toBeVisible();
+  await expect(shown(page, 'looks cut off')).toHaveCount(0);
   await expectAccessible(page);
 
   await expect
@@ -98,6 +99,15 @@ test('a pasted draft survives a restart and is cleared once scored', async ({
   await expect(field(page, 'Ingredient list')).toHaveValue('');
   await expect(button(page, /^Unnamed product/)).toHaveCount(1);
   await expect(shown(page, DISCLAIMER)).toBeVisible();
+});
+
+test('a list that stops short is warned of, before and beside its score', async ({ page, member }) => {
+  await openAs(page, member);
+  await field(page, 'Ingredient list').fill(`${CHECK_1}, Niacinamide,`);
+  await expect(shown(page, 'looks cut off at the end')).toBeVisible();
+  await button(page, 'Get Pore Score').click();
+  await expect(scoreRing(page, 70)).toBeVisible();
+  await expect(shown(page, 'looks cut off at the end')).toBeVisible();
 });
 
 test('a kit scores the chosen list, and another list asks before using a scan', async ({

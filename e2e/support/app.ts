@@ -41,3 +41,16 @@ export async function scanLabel(
   if (product.brand) await field(page, 'Brand').fill(product.brand);
   await button(page, 'Get Pore Score').click();
 }
+
+/** Until `restore`, a call that is set to give up after 15 seconds does so after one. */
+export async function hastenTimeouts(page: Page): Promise<{ restore(): Promise<void> }> {
+  const hastened = await page.evaluateHandle(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      this.timeout = this.timeout === 15_000 ? 1000 : 0;
+      send.call(this, body);
+    };
+    return send;
+  });
+  return { restore: () => hastened.evaluate((send) => void (XMLHttpRequest.prototype.send = send)) };
+}

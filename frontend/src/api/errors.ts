@@ -30,6 +30,10 @@ export function isTemporary(error: unknown): boolean {
   return error instanceof ConnectionLost;
 }
 
+export function isScanLimit(error: unknown): boolean {
+  return error instanceof Refusal && error.code === 'scan_limit';
+}
+
 export function messageOf(error: unknown): string {
   const isForMembers =
     error instanceof Refusal || error instanceof ConnectionLost || error instanceof NotSaved;

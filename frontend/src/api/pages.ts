@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { serverUrl } from './client';
 
-export type PublicPage = 'terms' | 'privacy' | 'support' | 'delete-account';
+export type PublicPage = 'terms' | 'privacy' | 'support';
 
 /** Opens one of the server's public pages in the browser. */
 export function openPage(page: PublicPage): void {

@@ -12,7 +12,7 @@ import {
 import { searchWords } from '@porescore/core/products';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { call } from './client';
-import { checked, ConnectionLost, NotSaved } from './errors';
+import { checked, ConnectionLost, NotSaved, Refusal } from './errors';
 import { useIsOnline, useOnlineMutation } from './online';
 import { queryClient } from './queryCache';
 import { currentId } from './queue/records';
@@ -21,7 +21,7 @@ import { commands, queue, serverIdOf, syncNow, useSyncView } from './sync';
 
 const MAX_RESULTS = 20;
 
-export const productQueryKey = (id: string) => ['product', id];
+const productQueryKey = (id: string) => ['product', id];
 
 function searchOwnProducts(text: string): ProductSummary[] {
   const wanted = searchWords(text);
@@ -34,7 +34,7 @@ function searchOwnProducts(text: string): ProductSummary[] {
     .slice(0, MAX_RESULTS);
 }
 
-/** Without the server it searches the products on this phone, and says so in `isOwnOnly`. */
+/** Without the server it searches the products on this phone. */
 export function useMatchingProducts(text: string) {
   const q = text.trim();
   const isOnline = useIsOnline();
@@ -44,16 +44,13 @@ export function useMatchingProducts(text: string) {
     placeholderData: keepPreviousData,
     gcTime: 60_000,
     meta: { persist: false },
-    async queryFn({ signal }): Promise<{ items: ProductSummary[]; isOwnOnly: boolean }> {
+    async queryFn({ signal }): Promise<ProductSummary[]> {
       try {
-        if (isOnline) {
-          const { items } = await call(searchProducts, { query: { q } }, { signal });
-          return { items, isOwnOnly: false };
-        }
+        if (isOnline) return (await call(searchProducts, { query: { q } }, { signal })).items;
       } catch (error) {
         if (!(error instanceof ConnectionLost)) throw error;
       }
-      return { items: searchOwnProducts(q), isOwnOnly: true };
+      return searchOwnProducts(q);
     },
   });
 }
@@ -76,10 +73,10 @@ export function useProduct(anyId: string) {
       return productSchema.parse(await queue().learnProduct(id, request));
     },
   });
-  const isGone = query.error !== null && 'status' in query.error && query.error.status === 404;
+  const isGone = query.error instanceof Refusal && query.error.status === 404;
   const data = own ?? (isGone ? undefined : query.data);
   const error = data ? null : query.error;
-  return { data, isPending: !data && !error, error, refetch: query.refetch };
+  return { data, error, isFetching: query.isFetching, refetch: query.refetch };
 }
 
 export function useEditProduct() {
@@ -108,5 +105,3 @@ export async function nameProduct(
     checked(requiredProductNameSchema, name),
   );
 }
-
-export const serverProductId = serverIdOf;

@@ -1,7 +1,7 @@
-import { getRandomValues } from 'expo-crypto';
 import { create } from 'zustand';
 import { bulkStorage, storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
+import { newId } from '@/lib/ids';
 import { useConnection } from '@/store/connection';
 import { updateMember } from '@/store/session';
 import { callAs } from './client';
@@ -20,11 +20,6 @@ export const useSyncView = create<View>(() => EMPTY_VIEW);
 const tasksBeforeReplay = new Set<() => Promise<unknown>>();
 let engine: SyncEngine | null = null;
 let refreshedAt = 0;
-
-/** Not `randomUUID`, which a browser withholds over plain HTTP. */
-function newId(): string {
-  return [...getRandomValues(new Uint32Array(4))].map((part) => part.toString(36)).join('-');
-}
 
 export function openQueue(memberId: string, token: string, onScanLimit: () => void): SyncEngine {
   refreshedAt = Date.now();

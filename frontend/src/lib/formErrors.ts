@@ -15,7 +15,3 @@ export function showFailure<Values extends FieldValues>(
   const type = isTemporary(error) ? 'temporary' : 'refused';
   form.setError('root', { type, message: messageOf(error) });
 }
-
-export function isScanLimit(error: unknown): boolean {
-  return error instanceof Refusal && error.code === 'scan_limit';
-}

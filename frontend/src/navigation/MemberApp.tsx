@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import { useMe } from '@/api/account';
+import { useCatchUp } from '@/api/catchUp';
+import { useKeepNotes } from '@/api/premium/notes';
+import { useSendReceipts } from '@/api/premium/shop';
 import { SyncNotice } from '@/components/state/SyncNotice';
 import { RecognitionHost } from '@/device/recognition';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { cameraRoutes } from '@/screens/camera/routes';
-import { LiveUpdates } from '@/screens/feed/LiveUpdates';
+import { useLiveUpdates } from '@/screens/feed/useLiveUpdates';
 import { moderationRoutes } from '@/screens/moderation/routes';
 import { peopleRoutes } from '@/screens/people/routes';
-import { PurchaseWatcher } from '@/screens/premium/PurchaseWatcher';
 import { premiumRoutes } from '@/screens/premium/routes';
 import { productRoutes } from '@/screens/product/routes';
 import { reviewRoutes } from '@/screens/review/routes';
@@ -37,6 +39,15 @@ const setupRoutes = {
   ProfileSetup: { screen: ProfileSetupScreen, path: 'setup', title: 'Set up your profile' },
 };
 
+/** Draws nothing, so that what it listens to never redraws a screen. */
+function BackgroundWork() {
+  useSendReceipts();
+  useCatchUp();
+  useKeepNotes();
+  useLiveUpdates();
+  return null;
+}
+
 export default function MemberApp() {
   const { id, handle } = useMe();
   useEffect(() => keepDraftFor(id), [id]);
@@ -46,8 +57,7 @@ export default function MemberApp() {
     <>
       <Navigator followsLaunchLink routes={routes} home="Tabs" nestedPaths={nestedPaths} />
       <SyncNotice />
-      <PurchaseWatcher />
-      <LiveUpdates />
+      <BackgroundWork />
       <RecognitionHost />
     </>
   );

@@ -19,3 +19,12 @@ export type Ink = keyof ReturnType<typeof inksOf>;
 
 /** The colours that text and icons can take, as styles. */
 export const useInks = themedStyles(inksOf);
+
+/** The backgrounds that go with each tone's ink. */
+export const useTints = themedStyles(({ tones }) => ({
+  neutral: { backgroundColor: tones.neutral.tint },
+  brand: { backgroundColor: tones.brand.tint },
+  clear: { backgroundColor: tones.clear.tint },
+  caution: { backgroundColor: tones.caution.tint },
+  high: { backgroundColor: tones.high.tint },
+}));

@@ -1,8 +1,8 @@
 import { deletePost, getFeed, listMemberPosts, shareProduct } from '@porescore/core/contract/posts';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
+import { newId } from '@/lib/ids';
 import { call } from '../client';
-import { serverProductId } from '../products';
+import { serverIdOf } from '../sync';
 import { SAVED_ITEMS, useCommunityWrite, usePages } from './cache';
 
 const FEED_FRESH_MS = 30_000;
@@ -31,10 +31,10 @@ export function useShareProduct(productId: string) {
   const attempt = useRef<{ caption: string; idempotencyKey: string }>(null);
   return useCommunityWrite(async (caption: string) => {
     if (attempt.current?.caption !== caption) {
-      attempt.current = { caption, idempotencyKey: randomUUID() };
+      attempt.current = { caption, idempotencyKey: newId() };
     }
     const { idempotencyKey } = attempt.current;
-    const body = { productId: await serverProductId(productId), caption };
+    const body = { productId: await serverIdOf(productId), caption };
     return call(shareProduct, { body }, { idempotencyKey });
   });
 }

@@ -6,13 +6,13 @@ import {
 } from '@porescore/core/contract/moderation';
 import { call } from '../client';
 import { useOnlineMutation } from '../online';
-import { serverProductId } from '../products';
+import { serverIdOf } from '../sync';
 import { refreshCommunity, useCommunityWrite, usePages } from './cache';
 
 export function useSendReport() {
   return useCommunityWrite(async (report: NewReport) => {
     const { targetType, targetId } = report;
-    const id = targetType === 'product' ? await serverProductId(targetId) : targetId;
+    const id = targetType === 'product' ? await serverIdOf(targetId) : targetId;
     return call(createReport, { body: { ...report, targetId: id } });
   });
 }

@@ -7,12 +7,12 @@ import {
 } from '@porescore/core/contract/reviews';
 import { call } from '../client';
 import { Refusal } from '../errors';
-import { serverProductId } from '../products';
+import { serverIdOf } from '../sync';
 import { useCommunityQuery, useCommunityWrite, usePages } from './cache';
 import { saveWithPhotos, type DraftPhoto } from './photos';
 
 async function readCommunity(productId: string, signal?: AbortSignal) {
-  const params = { id: await serverProductId(productId) };
+  const params = { id: await serverIdOf(productId) };
   return call(getProductCommunity, { params }, { signal });
 }
 
@@ -22,7 +22,7 @@ export function useProductCommunity(productId: string) {
 
 export function useReviews(productId: string) {
   return usePages(`reviews/${productId}`, async (cursor, signal) => {
-    const params = { id: await serverProductId(productId) };
+    const params = { id: await serverIdOf(productId) };
     return call(listReviews, { params, query: { cursor } }, { signal });
   });
 }
@@ -31,7 +31,7 @@ async function saveReview(productId: string, reviewId: string | undefined, body:
   if (reviewId) return call(updateReview, { params: { id: reviewId }, body });
   try {
     return await call(createReview, {
-      body: { ...body, productId: await serverProductId(productId) },
+      body: { ...body, productId: await serverIdOf(productId) },
     });
   } catch (error) {
     // An earlier try got through though its answer was lost, or another device posted first.

@@ -1,11 +1,5 @@
 import type { Receipt } from '@/device/billing/types';
-
-export interface ReceiptStorage {
-  get<T>(key: string): Promise<T | null>;
-  set(key: string, value: unknown): Promise<void>;
-  remove(key: string): Promise<void>;
-  keys(prefix: string): Promise<readonly string[]>;
-}
+import type { Storage } from '@/device/storageFormat';
 
 export interface SavedReceipt {
   receipt: Receipt;
@@ -13,7 +7,7 @@ export interface SavedReceipt {
 }
 
 /** A member's receipts that the server has not yet answered for. They outlast signing out. */
-export function createReceiptOutbox(storage: ReceiptStorage, memberId: string) {
+export function createReceiptOutbox(storage: Storage, memberId: string) {
   const prefix = `receipts/${memberId}/`;
   const keyOf = ({ store, transactionId }: Receipt) => `${prefix}${store}/${transactionId}`;
   return {

@@ -1,7 +1,6 @@
 import { costsScan, recognisedIds } from '@porescore/core/allowance';
 import type { NewProduct, Product } from '@porescore/core/contract/products';
 import type { Choices, LabelResult } from '@porescore/core/reading';
-import { countFlags } from '@porescore/core/score';
 import {
   hasRoomFor,
   MAX_SHELF_ITEMS,
@@ -11,17 +10,17 @@ import {
   type ShelfStatus,
   type Slot,
 } from '@porescore/core/shelf';
+import { scoreOf } from '@/lib/labels';
 import { NotSaved } from '../errors';
 import type { SyncEngine } from './engine';
 import { currentId } from './records';
 import { localId } from './writes';
 
 function describeReading(paidList: string[] | null, result: LabelResult) {
-  const { poreScore, band, ingredients } = result;
   const costs = costsScan(paidList, result);
   return {
     costs,
-    score: { poreScore, band, flagCount: countFlags(ingredients) },
+    score: scoreOf(result),
     paidList: costs ? recognisedIds(result) : paidList,
   };
 }

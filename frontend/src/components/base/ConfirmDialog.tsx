@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { fixedColors, spacing } from '@/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '@/theme';
 import { ActionButton } from './ActionButton';
+import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -23,42 +24,32 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { visible = true, title, cancelLabel = 'Cancel', onCancel } = props;
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <Panel gap="lg" style={styles.dialog}>
-            <Column gap="sm">
-              <Text variant="heading" level={1}>
-                {title}
-              </Text>
-              <Text color="secondary">{props.message}</Text>
-            </Column>
-            {props.children}
-            <Column gap="xs">
-              <ActionButton
-                label={props.confirmLabel}
-                variant={props.destructive ? 'danger' : 'primary'}
-                busy={props.busy}
-                onPress={props.onConfirm}
-              />
-              <ActionButton label={cancelLabel} variant="plain" onPress={onCancel} />
-            </Column>
-          </Panel>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay title={title} onClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+        <Panel gap="lg" style={styles.dialog}>
+          <Column gap="sm">
+            <Text variant="heading" level={1}>
+              {title}
+            </Text>
+            <Text color="secondary">{props.message}</Text>
+          </Column>
+          {props.children}
+          <Column gap="xs">
+            <ActionButton
+              label={props.confirmLabel}
+              variant={props.destructive ? 'danger' : 'primary'}
+              busy={props.busy}
+              onPress={props.onConfirm}
+            />
+            <ActionButton label={cancelLabel} variant="plain" onPress={onCancel} />
+          </Column>
+        </Panel>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: fixedColors.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   dialog: { width: '100%', maxWidth: 360 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, spacing, usePalette, type GlyphName, type Tone } from '@/theme';
+import { radii, spacing, useTints, type GlyphName, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -16,14 +16,10 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'brand', icon, children }: NoticeProps) {
-  const { tint } = usePalette().tones[tone];
+  const tints = useTints();
   const isFailure = tone === 'high';
   return (
-    <Row
-      gap="sm"
-      role={isFailure ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: tint }]}
-    >
+    <Row gap="sm" role={isFailure ? 'alert' : 'status'} style={[styles.notice, tints[tone]]}>
       <Icon
         name={icon ?? (isFailure ? 'alert-circle' : 'information-circle-outline')}
         size={18}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing, usePalette, type GlyphName, type Tone } from '@/theme';
+import { radii, spacing, useTints, type GlyphName, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -12,9 +12,9 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'neutral', icon, large }: PillProps) {
-  const { tint } = usePalette().tones[tone];
+  const tints = useTints();
   return (
-    <Row gap="xs" style={[styles.pill, large && styles.large, { backgroundColor: tint }]}>
+    <Row gap="xs" style={[styles.pill, large && styles.large, tints[tone]]}>
       {icon && <Icon name={icon} size={large ? 16 : 13} color={tone} />}
       <Text variant={large ? 'label' : 'badge'} color={tone} style={styles.label}>
         {label}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fixedColors, radii, sizes, spacing, themedStyles } from '@/theme';
+import { radii, sizes, spacing, themedStyles } from '@/theme';
 import { IconButton } from './ActionButton';
+import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface SheetProps {
-  visible?: boolean;
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -15,57 +15,43 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-export function Sheet({ visible = true, title, onClose, children, footer }: SheetProps) {
+export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+    <Overlay
+      title={title}
+      onClose={onClose}
+      style={[styles.overlay, { paddingTop: insets.top + spacing.xxl }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
-          <View style={styles.handle} />
-          <Row style={styles.head}>
-            <Text variant="heading" level={1} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && (
-            <Column gap="sm" style={styles.content}>
-              {footer}
-            </Column>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <View style={styles.handle} />
+        <Row style={styles.head}>
+          <Text variant="heading" level={1} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap="sm" style={styles.content}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: fixedColors.scrim,
-  },
+  overlay: { alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: sizes.widestSheet,

@@ -1,6 +1,6 @@
 export { toast } from 'sonner-native';
 export { Avatar } from './Avatar';
-export { ActionButton, IconButton } from './ActionButton';
+export { ActionButton, IconButton, type ActionButtonProps } from './ActionButton';
 export { Panel } from './Panel';
 export { ChoiceChip } from './ChoiceChip';
 export { ConfirmDialog } from './ConfirmDialog';

@@ -1,6 +1,7 @@
 import { messageOf } from '@/api/errors';
-import { ActionButton, Notice } from '@/components/base';
+import { Notice } from '@/components/base';
 import { EmptyView } from './EmptyView';
+import { RetryButton } from './RetryButton';
 
 interface ErrorProps {
   error: unknown;
@@ -24,9 +25,7 @@ export function ErrorNotice({ error, onRetry }: ErrorProps) {
   if (!error) return null;
   return (
     <Notice tone="high" message={messageOf(error)}>
-      {onRetry && (
-        <ActionButton compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
-      )}
+      {onRetry && <RetryButton onPress={onRetry} />}
     </Notice>
   );
 }

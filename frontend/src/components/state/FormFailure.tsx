@@ -1,5 +1,6 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { ActionButton, Notice } from '@/components/base';
+import { Notice } from '@/components/base';
+import { RetryButton } from './RetryButton';
 
 interface FormFailureProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -15,9 +16,7 @@ export function FormFailure<Values extends FieldValues, Output>({
   if (!root?.message) return null;
   return (
     <Notice tone="high" message={root.message}>
-      {root.type === 'temporary' && (
-        <ActionButton compact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
-      )}
+      {root.type === 'temporary' && <RetryButton onPress={onRetry} />}
     </Notice>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCatchUp } from '@/api/catchUp';
 import { messageOf, NotSaved } from '@/api/errors';
 import { queue, useSyncView } from '@/api/sync';
 import { ActionButton, Notice, toast } from '@/components/base';
@@ -18,9 +17,8 @@ function Choice(props: { label: string; onPress: () => void }) {
   return <ActionButton compact variant="outline" {...props} />;
 }
 
-/** Keeps the queue moving, and shows over any screen a write that did not get through. */
+/** Shows over any screen a write that did not get through. */
 export function SyncNotice() {
-  useCatchUp();
   const { refused, stuck, error } = useSyncView();
   const [setAside, setSetAside] = useState<string[]>([]);
   const [first] = refused;

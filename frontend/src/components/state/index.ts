@@ -6,3 +6,4 @@ export { LoadingView } from './LoadingView';
 export { OfflineBanner } from './OfflineBanner';
 export { PermissionNotice } from './PermissionNotice';
 export { QueryStates } from './QueryStates';
+export { RetryButton } from './RetryButton';

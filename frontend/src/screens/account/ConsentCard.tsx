@@ -1,14 +1,8 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { DISCLAIMER } from '@porescore/core/wording';
-import { serverUrl } from '@/api/client';
-import { ActionButton, Panel, CheckboxRow, FieldError, Row, Text } from '@/components/base';
+import { Panel, CheckboxRow, FieldError, Row, Text } from '@/components/base';
+import { PageLink } from '@/components/domain/PageLink';
 import { spacing } from '@/theme';
 import { useConsent } from './consent';
-
-const PAGES = [
-  { label: 'Terms of use', path: '/terms' },
-  { label: 'Privacy policy', path: '/privacy' },
-];
 
 export function ConsentCard() {
   const { acceptedAt, isMissing, setAccepted } = useConsent();
@@ -24,16 +18,8 @@ export function ConsentCard() {
       />
       {isMissing && <FieldError message="Accept the disclaimer to create an account." />}
       <Row wrap gap="none" style={{ marginHorizontal: -spacing.lg }}>
-        {PAGES.map(({ label, path }) => (
-          <ActionButton
-            key={path}
-            compact
-            role="link"
-            variant="plain"
-            label={label}
-            onPress={() => openBrowserAsync(serverUrl + path)}
-          />
-        ))}
+        <PageLink page="terms" label="Terms of use" />
+        <PageLink page="privacy" label="Privacy policy" />
       </Row>
     </Panel>
   );

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { openBrowserAsync } from 'expo-web-browser';
 import { useForm } from 'react-hook-form';
 import { signIn } from '@porescore/core/contract/account';
 import { useSignIn } from '@/api/account';
-import { serverUrl } from '@/api/client';
 import { ActionButton, FormField, Notice, PasswordField, Screen } from '@/components/base';
+import { PageLink } from '@/components/domain/PageLink';
 import { FormFailure } from '@/components/state';
 import { showFailure } from '@/lib/formErrors';
 import { useSession } from '@/store/session';
@@ -47,13 +46,7 @@ export function SignInScreen() {
         onSubmitEditing={() => submit()}
       />
       <FormFailure control={form.control} onRetry={submit} />
-      <ActionButton
-        compact
-        role="link"
-        variant="plain"
-        label="Forgotten your password? Contact support"
-        onPress={() => openBrowserAsync(`${serverUrl}/support`)}
-      />
+      <PageLink page="support" label="Forgotten your password? Contact support" />
     </Screen>
   );
 }

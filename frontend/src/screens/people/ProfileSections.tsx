@@ -1,21 +1,15 @@
 import type { Profile } from '@porescore/core/contract/people';
 import type { Post } from '@porescore/core/contract/posts';
 import type { ProductSummary } from '@porescore/core/contract/products';
-import { SLOT_NAMES, SLOTS, type Slot } from '@porescore/core/shelf';
+import { SLOT_NAMES, type Slot } from '@porescore/core/shelf';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMe } from '@/api/account';
-import { Panel, Column, Icon, Pill, Row, Segments, Text } from '@/components/base';
+import { Panel, Column, Icon, Pill, Row, Text } from '@/components/base';
 import { HiddenLabel } from '@/components/domain/HiddenLabel';
 import { ProductRow } from '@/components/domain/ProductRow';
+import { SlotSegments } from '@/components/domain/SlotSegments';
 import { timeAgo } from '@/lib/timeAgo';
-import { SLOT_ICONS } from '@/screens/shelf/looks';
-
-const SLOT_OPTIONS = SLOTS.map((slot) => ({
-  value: slot,
-  label: SLOT_NAMES[slot],
-  icon: SLOT_ICONS[slot],
-}));
 
 /** Routines, favourites and recent scans. */
 export function ProfileSections({ profile }: { profile: Profile }) {
@@ -35,7 +29,7 @@ export function ProfileSections({ profile }: { profile: Profile }) {
       <Panel title="Routines" accessory={audience(me.routinePublic)}>
         {routines ? (
           <>
-            <Segments label="Routine" options={SLOT_OPTIONS} value={slot} onChange={setSlot} />
+            <SlotSegments value={slot} onChange={setSlot} />
             <Products
               numbered
               products={routines[slot]}

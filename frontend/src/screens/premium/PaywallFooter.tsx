@@ -1,5 +1,5 @@
-import { openPage } from '@/api/pages';
 import { ActionButton, Notice } from '@/components/base';
+import { PageLink } from '@/components/domain/PageLink';
 import type { Offer } from '@/device/billing';
 import { SchemeContext } from '@/theme';
 import type { Checkout } from './useCheckout';
@@ -20,15 +20,7 @@ export function PaywallFooter(props: PaywallFooterProps) {
       {outcome && outcome !== 'premium' && (
         <SchemeContext value="light">
           <Notice {...OUTCOME_WORDS[outcome]}>
-            {outcome === 'refused' && (
-              <ActionButton
-                compact
-                role="link"
-                variant="outline"
-                label="Support"
-                onPress={() => openPage('support')}
-              />
-            )}
+            {outcome === 'refused' && <PageLink page="support" variant="outline" label="Support" />}
           </Notice>
         </SchemeContext>
       )}

@@ -3,12 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openPage } from '@/api/pages';
 import { useShop } from '@/api/premium/shop';
 import { useHasPremium } from '@/api/premium/standing';
 import { useScanAllowance } from '@/api/allowance';
 import { ActionButton, Column, Notice, Pill, Row, Screen, Text, toast } from '@/components/base';
-import { LoadingView } from '@/components/state';
+import { PageLink } from '@/components/domain/PageLink';
+import { LoadingView, RetryButton } from '@/components/state';
 import type { Offer } from '@/device/billing';
 import type { ScreenProps } from '@/navigation/types';
 import { gradients, SchemeContext, spacing } from '@/theme';
@@ -90,20 +90,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
               onPress={checkout.restore}
             />
           )}
-          <ActionButton
-            compact
-            role="link"
-            variant="plain"
-            label="Terms"
-            onPress={() => openPage('terms')}
-          />
-          <ActionButton
-            compact
-            role="link"
-            variant="plain"
-            label="Privacy"
-            onPress={() => openPage('privacy')}
-          />
+          <PageLink page="terms" label="Terms" />
+          <PageLink page="privacy" label="Privacy" />
         </Row>
 
         {isTestStore && !hasPremium && (
@@ -154,13 +142,7 @@ function NoOffers({ query }: { query: ReturnType<typeof useShop> }) {
     : { title: 'No prices yet', message: 'The store did not send its prices. Try again shortly.' };
   return (
     <Notice tone="caution" {...words}>
-      <ActionButton
-        compact
-        variant="outline"
-        icon="refresh"
-        label="Retry"
-        onPress={() => query.refetch()}
-      />
+      <RetryButton onPress={() => query.refetch()} />
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import { isFlagged } from '@porescore/core/score';
 import { describeRating } from '@porescore/core/wording';
 import { Column, Icon, Text, Touchable } from '@/components/base';
 import { isFixable, isRenamed, toneOf } from '@/lib/labels';
-import { radii, spacing, usePalette } from '@/theme';
+import { radii, spacing, useTints } from '@/theme';
 
 function describeOrigin({ corrected, chosen }: ReadItem): string {
   if (!corrected) return 'printed as';
@@ -19,14 +19,11 @@ interface IngredientRowProps {
 }
 
 export function IngredientRow({ item, position, canFix, onPress }: IngredientRowProps) {
-  const { tones } = usePalette();
+  const tints = useTints();
   const tone = toneOf(item);
   const flagged = isFlagged(item);
   return (
-    <Touchable
-      style={[styles.row, flagged && { backgroundColor: tones[tone].tint }]}
-      onPress={onPress}
-    >
+    <Touchable style={[styles.row, flagged && tints[tone]]} onPress={onPress}>
       {position !== null && (
         <Text variant="label" color={tone} style={styles.position}>
           {position}

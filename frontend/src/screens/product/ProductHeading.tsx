@@ -1,6 +1,6 @@
 import type { Product } from '@porescore/core/contract/products';
 import { ActionButton, Column, IconTile, Pill, Row, Text } from '@/components/base';
-import { CATEGORY_LOOKS, productTitle } from '@/lib/appearance';
+import { CATEGORY_LOOKS, productTitle, WAITING } from '@/lib/appearance';
 
 interface ProductHeadingProps {
   product: Product;
@@ -10,7 +10,7 @@ interface ProductHeadingProps {
 
 export function ProductHeading({ product, waiting, onName }: ProductHeadingProps) {
   const category = CATEGORY_LOOKS[product.category];
-  const details = [product.brand, category.label, waiting && 'Waiting to sync'];
+  const details = [product.brand, category.label, waiting && WAITING];
   return (
     <Row>
       <IconTile icon={category.icon} size={56} />

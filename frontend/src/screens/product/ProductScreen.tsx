@@ -1,9 +1,9 @@
 import type { Choices } from '@porescore/core/reading';
 import { useMe } from '@/api/account';
+import { isScanLimit } from '@/api/errors';
 import { useLabelReader } from '@/api/ingredients';
 import { useEditProduct, useProduct } from '@/api/products';
 import { IconButton } from '@/components/base';
-import { isScanLimit } from '@/lib/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 import { ProductReviews } from '@/screens/review/ProductReviews';
 import { LabelReport } from './LabelReport';

@@ -3,21 +3,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
 import { RefreshControl, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { MAX_STEPS, SLOT_NAMES, slotFullMessage, SLOTS, type Slot } from '@porescore/core/shelf';
+import { MAX_STEPS, slotFullMessage, type Slot } from '@porescore/core/shelf';
 import { useShelf } from '@/api/shelf';
-import { ActionButton, Notice, Screen, Segments, Text } from '@/components/base';
+import { ActionButton, Notice, Screen, Text } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
+import { SlotSegments } from '@/components/domain/SlotSegments';
 import { EmptyView, FailureView, LoadingView, OfflineBanner } from '@/components/state';
+import { SLOT_ICONS } from '@/lib/appearance';
 import { gradients, SchemeContext, usePalette } from '@/theme';
-import { SLOT_ICONS } from '../shelf/looks';
-import { useRefresh } from '../shelf/useRefresh';
+import { useRefresh } from '@/screens/shelf/useRefresh';
 import { StepList } from './StepList';
-
-const SEGMENTS = SLOTS.map((slot) => ({
-  value: slot,
-  label: SLOT_NAMES[slot],
-  icon: SLOT_ICONS[slot],
-}));
 
 const TIMES_OF_DAY: Record<Slot, string> = { am: 'morning', pm: 'night' };
 
@@ -83,7 +78,7 @@ export function RoutineScreen() {
           />
         }
       >
-        <Segments label="Time of day" options={SEGMENTS} value={slot} onChange={setSlot} />
+        <SlotSegments value={slot} onChange={setSlot} />
         <OfflineBanner message="Changes are saved on this phone and sent later." />
         {content()}
       </Screen>

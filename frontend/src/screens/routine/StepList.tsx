@@ -6,8 +6,8 @@ import { SLOT_NAMES, type Slot } from '@porescore/core/shelf';
 import { useShelf, type ShelfEntry } from '@/api/shelf';
 import { toast } from '@/components/base';
 import { spacing } from '@/theme';
-import { useOpenEntry } from '../shelf/useOpenEntry';
-import { changeShelf } from '../shelf/useShelfChange';
+import { useOpenEntry } from '@/screens/shelf/useOpenEntry';
+import { changeShelf } from '@/screens/shelf/useShelfChange';
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
 

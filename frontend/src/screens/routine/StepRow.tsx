@@ -5,8 +5,8 @@ import Sortable from 'react-native-sortables';
 import type { ShelfEntry } from '@/api/shelf';
 import { Icon, IconButton, Row, Text } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
+import { WAITING } from '@/lib/appearance';
 import { fixedColors, radii, spacing, themedStyles } from '@/theme';
-import { WAITING } from '../shelf/looks';
 
 interface StepRowProps {
   entry: ShelfEntry;

@@ -5,8 +5,8 @@ import { ActionButton, Row, Sheet } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
 import { spacing } from '@/theme';
-import { useOpenEntry } from '../shelf/useOpenEntry';
-import { useShelfChange } from '../shelf/useShelfChange';
+import { useOpenEntry } from '@/screens/shelf/useOpenEntry';
+import { useShelfChange } from '@/screens/shelf/useShelfChange';
 
 interface StepSheetProps {
   slot: Slot;

@@ -14,7 +14,7 @@ function Results({
   const search = useMatchingProducts(words);
   return (
     <QueryStates query={search}>
-      {({ items: products }) =>
+      {(products) =>
         products.length === 0 ? (
           <EmptyView
             icon="flask-outline"

@@ -4,6 +4,7 @@ import { useMyScans, type ScanView } from '@/api/scans';
 import { ActionButton, Panel } from '@/components/base';
 import { Disclaimer } from '@/components/domain/Disclaimer';
 import { ProductRow } from '@/components/domain/ProductRow';
+import { WAITING } from '@/lib/appearance';
 import { formatDate } from '@/lib/dates';
 
 const FIRST_SHOWN = 3;
@@ -21,7 +22,7 @@ const ScanList = memo(function ScanList({ scans }: { scans: ScanView[] }) {
             key={scan.id}
             product={scan.product}
             score={scan}
-            detail={scan.waiting ? 'Waiting to sync' : formatDate(scan.createdAt)}
+            detail={scan.waiting ? WAITING : formatDate(scan.createdAt)}
             onPress={() => navigation.navigate('ScanResult', { scanId: scan.id })}
           />
         ))}

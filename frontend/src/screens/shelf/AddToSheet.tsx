@@ -7,7 +7,7 @@ import { useShelf } from '@/api/shelf';
 import { ActionButton, ChoiceChip, Column, Row, Sheet, Text, toast } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
-import { SLOT_ICONS } from './looks';
+import { SLOT_ICONS } from '@/lib/appearance';
 import { useShelfChange } from './useShelfChange';
 
 interface AddToSheetProps {

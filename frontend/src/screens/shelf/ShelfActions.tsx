@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useShelf } from '@/api/shelf';
 import { ActionButton, Icon, Row, Text } from '@/components/base';
 import type { ProductActionProps } from '@/components/domain/productActions';
+import { WAITING } from '@/lib/appearance';
 import { spacing } from '@/theme';
 import { AddToSheet } from './AddToSheet';
-import { WAITING } from './looks';
 import { ShelfItemSheet } from './ShelfItemSheet';
 import { changeShelf } from './useShelfChange';
 

@@ -11,7 +11,7 @@ import type { ShelfEntry } from '@/api/shelf';
 import { ActionButton, ChoiceChip, Column, Notice, Row, Sheet, Text } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
 import { ErrorNotice } from '@/components/state';
-import { SLOT_ICONS, STATUS_ICONS } from './looks';
+import { SLOT_ICONS, STATUS_ICONS } from '@/lib/appearance';
 import { useShelfChange } from './useShelfChange';
 
 interface ShelfItemSheetProps {

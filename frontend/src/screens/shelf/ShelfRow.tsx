@@ -3,8 +3,8 @@ import { SLOT_NAMES, STATUS_NAMES, type Slot } from '@porescore/core/shelf';
 import type { ShelfEntry } from '@/api/shelf';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/base';
 import { ProductRow } from '@/components/domain/ProductRow';
+import { SLOT_ICONS, STATUS_ICONS, WAITING } from '@/lib/appearance';
 import { fixedColors, radii, sizes, spacing, themedStyles, type GlyphName } from '@/theme';
-import { SLOT_ICONS, STATUS_ICONS, WAITING } from './looks';
 import { changeShelf } from './useShelfChange';
 
 interface ShelfRowProps {

@@ -17,7 +17,7 @@ async function listen(token: string) {
   });
 }
 
-export function LiveUpdates() {
+export function useLiveUpdates(): void {
   const token = useSession((session) => session.token);
   const hasNetwork = useConnection((connection) => connection.hasNetwork);
   useEffect(() => {
@@ -26,5 +26,4 @@ export function LiveUpdates() {
     const listening = listen(token).catch(() => undefined);
     return () => void listening.then((stop) => stop?.());
   }, [token, hasNetwork]);
-  return null;
 }
