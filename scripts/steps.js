@@ -17,7 +17,13 @@ const STEPS = {
   },
   table: {
     needs: ['install'],
-    inputs: ['core/data', 'core/scripts', 'core/src/ingredients', 'backend/data'],
+    inputs: [
+      'core/data',
+      'core/scripts',
+      'core/src/ingredients',
+      'core/src/reading',
+      'backend/data',
+    ],
     output: 'core/generated',
     command: 'npx tsx core/scripts/build-table.ts',
   },

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { ingredientIdOf, packTable, type Ingredient, type Source } from '../src/ingredients';
+import { indexTable } from '../src/reading/table-index';
 import { findTableProblems } from './check-table';
 import { readTableFiles } from './table-files';
 
@@ -30,8 +31,10 @@ const sources = files.sources.map(({ id, citation, url, finding }): Source => ({
   url: url || null,
   ...(finding && { finding }),
 }));
+const index = indexTable({ version: '', ingredients, sources });
+// With the index in it, a phone drops what it cached under another way of indexing.
 const version = createHash('sha256')
-  .update(JSON.stringify([ingredients, sources]))
+  .update(JSON.stringify([ingredients, sources, index]))
   .digest('hex')
   .slice(0, 16);
 
@@ -43,6 +46,11 @@ writeModule(
   'table.ts',
   "import type { PackedTable } from '../src/ingredients';\nexport const packedTable: PackedTable",
   packTable({ version, ingredients, sources }),
+);
+writeModule(
+  'table-index.ts',
+  "import type { TableIndex } from '../src/reading';\nexport const bundledIndex: TableIndex",
+  index,
 );
 writeModule(
   'classes.ts',

@@ -1,4 +1,4 @@
-import { bundledTable } from '@porescore/core/bundled';
+import { bundledIndex, bundledTable } from '@porescore/core/bundled';
 import { createLabelReader, type LabelReader } from '@porescore/core/reading';
 import { DISCLAIMER } from '@porescore/core/wording';
 import { once } from 'node:events';
@@ -109,7 +109,7 @@ export async function score(
     process.exit(1);
   });
 
-  const reader = createLabelReader(bundledTable);
+  const reader = createLabelReader(bundledTable, bundledIndex);
   if (options.jsonl === undefined) await scoreFiles(reader, files, options.json ?? false);
   else await scoreLines(reader, options.jsonl);
 }

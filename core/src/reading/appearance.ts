@@ -1,10 +1,9 @@
 import type { Lexicon } from './lexicon';
 import type { Segment } from './segment';
-import { LEAD_INS, PLANT_FORMS, PROSE_WORDS, QUALIFIERS } from './word-lists';
+import { LEAD_INS, MODIFIER_ENDING, PLANT_FORMS, PROSE_WORDS, QUALIFIERS } from './word-lists';
 
 const LONGEST_UNFAMILIAR_NAME = 6;
-export const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
-export const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
+const NOUN_ENDING = /[a-z]{3}(?:ate|ide|ite|ol|one|(?<!yl)ene|ane|ose|ase|ine?|polymer)s?$/;
 const RARELY = 0.08;
 
 export const firstKey = ({ words }: Segment) => words[0]?.key ?? '';

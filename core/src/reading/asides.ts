@@ -7,7 +7,7 @@ import { isPlantWord, isUnlistedPlant } from './plants';
 import { hasFlag, segment, segmentOf, type Segment } from './segment';
 import { settle } from './settle';
 import { keyOfWords, SLIP } from './spelling';
-import { Gap } from './tokenise';
+import { Gap } from './words';
 import { QUALIFIERS } from './word-lists';
 
 const TREATMENT = /^(?:hydrogenated|hydrolyzed|fractionated|sulfated|saponified|acetylated|free)$/;

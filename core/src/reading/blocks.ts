@@ -2,7 +2,7 @@ import { hasLeadIn, isCode, isProse } from './appearance';
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import type { Segment } from './segment';
-import { Gap } from './tokenise';
+import { Gap } from './words';
 
 /** The text under one heading or title, or one paragraph without either. */
 export interface Block {

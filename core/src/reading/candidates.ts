@@ -4,7 +4,7 @@ import type { Lexicon, Species } from './lexicon';
 import type { Neighbour } from './nearby';
 import { isPlantWord, isUnlistedPlant, readBareSpecies, readPlant } from './plants';
 import { editsAllowed, guessWord, SLIP } from './spelling';
-import { Gap, type Word } from './tokenise';
+import { Gap, type Word } from './words';
 import type { NamedIngredient } from './types';
 import { QUALIFIERS } from './word-lists';
 

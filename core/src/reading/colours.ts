@@ -1,6 +1,6 @@
 import type { Ingredient } from '../ingredients';
 import type { Lexicon } from './lexicon';
-import { Gap, type Word } from './tokenise';
+import { Gap, type Word } from './words';
 
 const FIRST_WORD =
   /^(?:c[il1]?|color|f|fd8?c?|d8?c?|ext|red|yellow|blue|green|orange|violet|black|brown|pigment|77\d+)(?:no)?\d*$/;

@@ -1,14 +1,15 @@
 import type { Ingredient, IngredientTable } from '../ingredients';
 import { isFlagged } from '../score';
-import { extendKey, keyOf, plainNames } from './clean';
-import { addTo, createNearbySearch } from './nearby';
-import { PLANT_FORMS, PLANT_PARTS } from './word-lists';
+import { keyOf } from './clean';
+import { createNearbySearch } from './nearby';
+import { indexTable, type TableIndex } from './table-index';
 
 /** How often a word stands at each place in the table's names. */
 export interface WordUse {
   total: number;
   first: number;
   last: number;
+  afterNumber: number;
 }
 
 /** What a plant name starts with: a species, or a common or former name of one. */
@@ -21,106 +22,61 @@ export interface Species {
 
 export type Lexicon = ReturnType<typeof createLexicon>;
 
-const COMMON_NAME = / \([^()]*\)/g;
-const SHELF_LETTERS = 3;
+// Rows are indexed, not destructured: Hermes runs the iterator protocol for every array pattern.
 
-function speciesWordsOf(words: string[]): string[] | null {
-  if (!PLANT_FORMS.has(words[words.length - 1] ?? '')) return null;
-  let length = words.length - 1;
-  for (let word; length > 1 && (word = words[length - 1]); length--) {
-    if (!PLANT_PARTS.has(word) && !PLANT_FORMS.has(word)) break;
+function loadVocabulary({ words }: TableIndex): Map<string, WordUse> {
+  const vocabulary = new Map<string, WordUse>();
+  words.forEach((row) =>
+    vocabulary.set(row[0], { total: row[1], first: row[2], last: row[3], afterNumber: row[4] }),
+  );
+  return vocabulary;
+}
+
+function loadSpecies({ ingredients }: IngredientTable, index: TableIndex): Map<string, Species> {
+  const byKey = new Map<string, Species>();
+  const ingredientAt = (place: number) => ingredients[place] ?? [];
+  index.species.forEach((row) => {
+    const name = row[0];
+    const key = name.split(' ').join('');
+    const species = { name, key, ingredients: row[1].flatMap(ingredientAt) };
+    byKey.set(key, species);
+    for (let at = 2; at < row.length; at++) byKey.set(String(row[at]), species);
+  });
+  return byKey;
+}
+
+function startsAny(sortedKeys: string[], start: string): boolean {
+  let low = 0;
+  for (let high = sortedKeys.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if ((sortedKeys[middle] ?? '') < start) low = middle + 1;
+    else high = middle;
   }
-  return length > 0 && length <= 4 ? words.slice(0, length) : null;
+  return sortedKeys[low]?.startsWith(start) ?? false;
 }
 
 /** Everything that the reader knows about names, all of it learnt from the table. */
-export function createLexicon({ ingredients }: IngredientTable) {
-  const printed = ingredients.map(({ inciName }) => inciName);
-  const owners = [...ingredients];
-  const addName = (name: string, owner: Ingredient) => {
-    printed.push(name);
-    owners.push(owner);
-  };
-  for (const ingredient of ingredients) {
-    for (const alias of ingredient.aliases) addName(alias, ingredient);
-  }
-  owners.slice().forEach((owner, index) => {
-    const name = printed[index] ?? '';
-    if (name.includes(' (')) addName(name.replace(COMMON_NAME, ''), owner);
-  });
-
+export function createLexicon(table: IngredientTable, index = indexTable(table)) {
+  const { keys, owners } = index;
   const names = new Map<string, Ingredient>();
   const flaggedKeys: string[] = [];
-  const shelves = new Map<string, string[]>();
-  const vocabulary = new Map<string, WordUse>();
-  const species = new Map<string, Species>();
-  const speciesOf = new Map<Ingredient, Species>();
-
-  function learnSpecies(words: string[], owner: Ingredient, isInciName: boolean) {
-    const speciesWords = speciesWordsOf(words);
-    if (!speciesWords || PLANT_PARTS.has(speciesWords[0] ?? '')) return;
-    const key = speciesWords.join('');
-    if (isInciName) {
-      const known = species.get(key) ?? { name: speciesWords.join(' '), key, ingredients: [] };
-      known.ingredients.push(owner);
-      speciesOf.set(owner, known);
-    }
-    const ownSpecies = speciesOf.get(owner);
-    if (ownSpecies && key.length > 2 && !species.has(key)) species.set(key, ownSpecies);
-  }
-
-  plainNames(printed).forEach((name, index) => {
-    const owner = owners[index];
-    if (!owner || name === '') return;
-    const words = name.split(' ');
-    const hasDigits = /\d/.test(name);
-    const key = hasDigits ? words.reduce(extendKey, '') : words.join('');
-    if (names.has(key)) return;
+  keys.forEach((key, at) => {
+    const owner = table.ingredients[owners[at] ?? -1];
+    if (!owner) return;
     names.set(key, owner);
     if (isFlagged(owner)) flaggedKeys.push(key);
-    addTo(shelves, key.slice(0, SHELF_LETTERS), key);
-    for (let place = 0; place < words.length; place++) {
-      const word = words[place] ?? '';
-      let use = vocabulary.get(word);
-      if (!use) vocabulary.set(word, (use = { total: 0, first: 0, last: 0 }));
-      use.total++;
-      if (place === 0) use.first++;
-      if (place === words.length - 1) use.last++;
-    }
-    if (!hasDigits) learnSpecies(words, owner, index < ingredients.length);
   });
 
-  const sortedShelves = new Set<string[]>();
-
-  function startsName(start: string): boolean {
-    if (start.length < SHELF_LETTERS) return true;
-    const shelf = shelves.get(start.slice(0, SHELF_LETTERS));
-    if (!shelf) return false;
-    if (!sortedShelves.has(shelf)) sortedShelves.add(shelf.sort());
-    let low = 0;
-    for (let high = shelf.length; low < high;) {
-      const middle = (low + high) >> 1;
-      if ((shelf[middle] ?? '') < start) low = middle + 1;
-      else high = middle;
-    }
-    return shelf[low]?.startsWith(start) ?? false;
-  }
-
-  /** Whether some name has the word after a stem such as PEG-8. */
-  const followsStem = (word: string) =>
-    shelves.get('peg')?.some((key) => key.replace(/^peg\d+/, '').startsWith(word)) ?? false;
-
   return {
-    followsStem,
     names,
-    vocabulary,
-    species,
+    vocabulary: loadVocabulary(index),
+    species: loadSpecies(table, index),
     water: names.get('water') ?? names.get('aqua'),
-    startsName,
-    namesNear: createNearbySearch(names.keys()),
+    startsName: (start: string) => startsAny(keys, start),
+    namesNear: createNearbySearch(keys),
     flaggedKeys,
     flaggedNear: createNearbySearch(flaggedKeys),
-    wordsNear: createNearbySearch(vocabulary.keys()),
+    wordsNear: createNearbySearch(index.words.map((row) => row[0])),
     find: (plainName: string) => names.get(keyOf(plainName)),
   };
 }

@@ -37,7 +37,7 @@ export function countEdits(a: string, b: string, limit: number): number {
   return from(0, 0, limit);
 }
 
-export function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
   const group = groups.get(key);
   if (group) group.push(value);
   else groups.set(key, [value]);
@@ -51,16 +51,16 @@ const endsOf = (key: string) => [`${key.slice(0, 2)}<`, `>${key.slice(-2)}`];
  * Finds the keys within a few edits of a query, closest first, among those that share its first
  * or last two letters. Each length is indexed on first use.
  */
-export function createNearbySearch(keys: Iterable<string>) {
-  const byLength = new Map<number, string[]>();
-  for (const key of keys) addTo(byLength, key.length, key);
+export function createNearbySearch(keys: readonly string[]) {
+  const byLength: (string[] | undefined)[] = [];
+  keys.forEach((key) => (byLength[key.length] ??= []).push(key));
   const shelves = new Map<number, Shelf>();
 
   function shelfOf(length: number): Shelf {
     let shelf = shelves.get(length);
     if (shelf) return shelf;
     shelves.set(length, (shelf = new Map()));
-    for (const key of byLength.get(length) ?? []) {
+    for (const key of byLength[length] ?? []) {
       const entry = { key, signature: signatureOf(key) };
       for (const end of endsOf(key)) addTo(shelf, end, entry);
     }
@@ -72,7 +72,7 @@ export function createNearbySearch(keys: Iterable<string>) {
     const signature = signatureOf(query);
     const ends = endsOf(query);
     for (let length = query.length - limit; length <= query.length + limit; length++) {
-      if (!byLength.has(length)) continue;
+      if (!byLength[length]) continue;
       const mostFlips = 2 * limit - Math.abs(length - query.length);
       for (const end of ends) {
         shelfOf(length)

@@ -61,7 +61,10 @@ function nameOf(species: Species, tail: string[], lexicon: Lexicon): Omit<PlantR
 }
 
 function isNamedBy(species: Species, commonName: string[], lexicon: Lexicon): boolean {
-  if (lexicon.species.get(commonName.join('')) === species) return true;
+  const key = commonName.join('');
+  // "Honey Honey Extract" is two names.
+  if (key === species.key) return false;
+  if (lexicon.species.get(key) === species) return true;
   const ownWords = plainNames(species.ingredients.flatMap(({ aliases }) => aliases))
     .join(' ')
     .split(' ');

@@ -9,6 +9,7 @@ import { searchNames } from './search';
 import { segment } from './segment';
 import { settle } from './settle';
 import { unglue } from './spelling';
+import type { TableIndex } from './table-index';
 import { tokenise } from './tokenise';
 import { MAX_LABEL_LENGTH } from './types';
 import type { Choices, LabelReader, LabelResult, NoScoreReason } from './types';
@@ -32,8 +33,9 @@ function noList(noScoreReason: NoScoreReason): LabelResult {
   };
 }
 
-export function createLabelReader(table: IngredientTable): LabelReader {
-  const lexicon = createLexicon(table);
+/** Given the table's own index, it is ready sooner. */
+export function createLabelReader(table: IngredientTable, index?: TableIndex): LabelReader {
+  const lexicon = createLexicon(table, index);
 
   function listsIn(text: string): FoundList[] {
     if (text.length > MAX_LABEL_LENGTH) return [];

@@ -6,7 +6,7 @@ import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
 import { segment, type Segment } from './segment';
 import { differsInMeaning, editsAllowed, isSystematic, keyOfWords, SLIP } from './spelling';
-import type { Word } from './tokenise';
+import type { Word } from './words';
 import type { NamedIngredient } from './types';
 
 const MOST_SUGGESTIONS = 4;

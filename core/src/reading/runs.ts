@@ -2,7 +2,7 @@ import { hasLeadIn, isCode, isNameLike, isProse } from './appearance';
 import { countKnown, holdsWater, LIST_SIZE, LONG_LIST_SIZE, type Block } from './blocks';
 import type { Lexicon } from './lexicon';
 import { isDosed, type Segment } from './segment';
-import { Gap } from './tokenise';
+import { Gap } from './words';
 import { PACK_WORDS, QUALIFIERS } from './word-lists';
 
 const WEIGHT = { name: 1, unknown: 0, mention: -0.5, prose: -0.9, newSentence: -1 };

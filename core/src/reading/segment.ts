@@ -5,7 +5,7 @@ import { extendKey } from './clean';
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import { SLIP } from './spelling';
-import { Gap, type Word } from './tokenise';
+import { Gap, type Word } from './words';
 import type { NamedIngredient } from './types';
 
 /** A stretch of words that is one name, one marker, or unknown. */

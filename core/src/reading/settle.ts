@@ -8,31 +8,32 @@ import {
   isProse,
   lastKey,
 } from './appearance';
-import { divide, FITTED_LOSS, isSpace, weighSpaces } from './boundaries';
+import { divide, isSpace, weighSpaces } from './boundaries';
 import { isDyeFamily } from './colours';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant } from './plants';
 import { hasFlag, isDosed, isInNumber, join, type Segment } from './segment';
 import { mergeSynonyms } from './synonyms';
-import { Gap, type Word } from './tokenise';
+import { Gap, type Word } from './words';
 import { COMPOUND_ENDING, PLANT_FORMS, PLANT_PARTS, PROSE_WORDS, REMARK_WORDS } from './word-lists';
 
 interface Context {
   lexicon: Lexicon;
-  /** Places where two whole names meet with no separator. They make another one likelier. */
+  /** Spaces that are plainly boundaries. They make another one likelier. */
   lostCommas: number;
   odds: Map<Word | undefined, number>;
-  /** The log odds that a boundary needs: the fewer commas a text has lost, the more. */
   bar: number;
 }
 
-/** How much higher the bar is for cutting out a flagged name. */
-const FLAG_MARGIN = 0.5;
+/**
+ * The log odds that a boundary needs, in a text seen to have lost no comma, one, or more. On lists
+ * with all their commas, cuts below the first of these are more often wrong than right.
+ */
+const BAR = { intact: 2.5, oneLost: 1, severalLost: 0.25 };
+/** How much higher the bar is for a flagged name that may be a part of its neighbour. */
+const PART_MARGIN = 4;
 /** Two whole names are parts of a longer one only at log odds below this. */
-const BAR_BETWEEN_NAMES = -0.5;
-/** A text that shows no lost comma is taken to have lost this many. */
-const UNSEEN_LOSS = 0.1;
-const SHORTEST_SAMPLE = 10;
+const BAR_BETWEEN_NAMES = -2;
 
 /** No name is so long, and joining without end would take quadratic time. */
 const MOST_JOINED_WORDS = 60;
@@ -48,17 +49,15 @@ const isDerivative = (left: Segment, right: Segment) =>
   /(?:oil|butter|wax)$/.test(lastKey(left)) &&
   DERIVATIVE_ENDING.test(lastKey(right));
 
-/** A flagged name is cut out only where commas are plainly lost, and nothing says that it is a part. */
+/** A flagged name is cut out only where commas are plainly lost, and warily if it may be a part. */
 function isLostComma(left: Segment, right: Segment, context: Context): boolean {
   const { lexicon, lostCommas, odds, bar } = context;
   const lead = (odds.get(right.words[0]) ?? -Infinity) - bar;
-  if (isDerivative(left, right) || (lostCommas < 2 && COMPOUND_ENDING.test(lastKey(right))))
-    return false;
   if (!hasFlag(left) && !hasFlag(right)) return lead > 0;
   const isPart = hasFlag(left)
     ? COMPOUND_ENDING.test(lastKey(right)) || firstKey(right) === 'carboxylic'
     : isModifier(lastKey(left), lexicon) || isOpenEnded(left);
-  return lostCommas > 1 && !isPart && lead > FLAG_MARGIN;
+  return lostCommas > 1 && lead > (isPart ? PART_MARGIN : 0);
 }
 
 /** Whether the unknown words after a name are something else than the rest of a longer name. */
@@ -144,8 +143,9 @@ function areApart(
   return isLostComma(left, right, context);
 }
 
-function countLostCommas(segments: Segment[]): number {
-  const lost = segments.filter(({ gap, ingredient }, index) => {
+function countLostCommas(segments: Segment[], odds: Context['odds']): number {
+  const lost = segments.filter(({ gap, ingredient, words }, index) => {
+    if ((odds.get(words[0]) ?? 0) > BAR.intact) return true;
     if (!ingredient || !isSpace(gap)) return false;
     const left = segments[index - 1];
     return left?.ingredient && left.ingredient.id !== ingredient.id && !isOpenEnded(left);
@@ -178,10 +178,9 @@ function joinWhere(
  * evidence, since "Coconut Oil" is also a part of "Coconut Oil PEG-10 Esters".
  */
 export function settle(found: Segment[], lexicon: Lexicon): Segment[] {
-  const lostCommas = countLostCommas(found);
   const odds = weighSpaces(found, lexicon);
-  const loss = (lostCommas + UNSEEN_LOSS) / Math.max(found.length, SHORTEST_SAMPLE);
-  const bar = lostCommas > 1 ? 0 : Math.log(FITTED_LOSS / loss);
+  const lostCommas = countLostCommas(found, odds);
+  const bar = [BAR.intact, BAR.oneLost][lostCommas] ?? BAR.severalLost;
   const context = { lexicon, lostCommas, odds, bar };
   const divided = divide(found, lexicon, (word) => (odds.get(word) ?? -Infinity) > bar);
   // Unknown words take what follows them first, so that the name before them meets the whole.

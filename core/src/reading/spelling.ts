@@ -1,7 +1,7 @@
 import { extendKey, isDigit } from './clean';
 import type { Lexicon } from './lexicon';
 import type { Neighbour } from './nearby';
-import { Gap, type Word } from './tokenise';
+import { Gap, type Word } from './words';
 import { PROSE_WORDS, QUALIFIERS } from './word-lists';
 
 const PREFIX =

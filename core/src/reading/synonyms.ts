@@ -4,7 +4,7 @@ import { isIndexNumber } from './colours';
 import type { Lexicon } from './lexicon';
 import { isUnlistedPlant, unlistedPlant } from './plants';
 import { hasFlag, join, segmentOf, type Segment } from './segment';
-import { Gap } from './tokenise';
+import { Gap } from './words';
 import { COMPOUND_ENDING, PLANT_FORMS } from './word-lists';
 
 const MOST_PARTS = 100;

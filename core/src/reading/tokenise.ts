@@ -1,36 +1,8 @@
 import { findAsides } from './brackets';
 import { americanise, clean, isDigit, PADDING, spellOut } from './clean';
+import { promoteLineBreaks } from './lines';
 import { findMarkers, type Marker, type MarkerKind } from './markers';
-
-/** What stands between two words, weakest first. From `Dash` on, it separates items. */
-export const Gap = {
-  Glued: 0,
-  Space: 1,
-  Wrap: 2,
-  Slash: 3,
-  And: 4,
-  Dash: 5,
-  Comma: 6,
-  Line: 7,
-  Stop: 8,
-  Paragraph: 9,
-  Colon: 10,
-} as const;
-export type Gap = (typeof Gap)[keyof typeof Gap];
-
-export interface Word {
-  key: string;
-  start: number;
-  /** Past any bracket or percentage that belongs to the word. */
-  end: number;
-  /** The gap before the word. */
-  gap: Gap;
-  /** The words in brackets after it. */
-  aside: Word[] | null;
-  /** A percentage follows it. */
-  dosed: boolean;
-  marker: MarkerKind | null;
-}
+import { Gap, type Word } from './words';
 
 const AMOUNT = /\(?\d{1,6}(?:[.,]\d{1,4})? ?(?:%|(?:ppm|ppb|mg|iu)\b)(?: ?[wvp]\/[wvp]\b)?/y;
 const ITEM_NUMBER = /(?<=^ *)\d{1,2}[.)] /my;
@@ -39,8 +11,6 @@ const JOINERS = new Set(['and', 'et', 'und']);
 const ABBREVIATIONS = new Set(['no', 'ext', 'st', 'var', 'vit', 'sp', 'g', 'incl']);
 const MAY_VARY = /[^ -~\n]|sulph|inium|our|sed|erine/;
 const SPACE = 32;
-const SHORTEST_COLUMN = 6;
-const PART_OF_A_NAME = /(?:yl|ic|ed|ium|oil|extract|acid|wax|butter|esters?|polymer|\d)\s*$/;
 const NO_ASIDES = new Map<number, number>();
 
 const isLetter = (code: number) => (code >= 97 && code <= 122) || code > 191 || isDigit(code);
@@ -70,33 +40,6 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (/[/\\]/.test(gap)) return Gap.Slash;
   if (gap.includes('-')) return Gap.Glued;
   return gap.includes('\n') ? Gap.Wrap : Gap.Space;
-}
-
-/** A long column of single words, some of them no name alone, is broken at every space. */
-function hasWordALine(cleaned: string): boolean {
-  const lines = cleaned.split('\n').filter((line) => line.trim() !== '');
-  const longer = lines.filter((line) => /\w +\w/.test(line));
-  const isColumn = lines.length >= SHORTEST_COLUMN && longer.length * 10 < lines.length;
-  return isColumn && lines.some((line) => PART_OF_A_NAME.test(line));
-}
-
-/** A line break separates items unless a line beside it has separators of its own. */
-function promoteLineBreaks(words: Word[], cleaned: string): void {
-  const lines: { first: Word; isSeparated: boolean }[] = [];
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    const line = lines[lines.length - 1];
-    const startsLine = !previous || cleaned.slice(previous.end, word.start).includes('\n');
-    const isInNumber = previous && isDigit(word.key.charCodeAt(0)) && previous.key.length === 1;
-    const separates =
-      word.gap === Gap.Comma || (!startsLine && (word.gap === Gap.Stop || word.gap === Gap.Dash));
-    if (line && separates && !isInNumber) line.isSeparated = true;
-    if (startsLine) lines.push({ first: word, isSeparated: false });
-  });
-  lines.forEach(({ first, isSeparated }, index) => {
-    if (first.gap === Gap.Wrap && !isSeparated && !lines[index - 1]?.isSeparated)
-      first.gap = Gap.Line;
-  });
 }
 
 interface Source {
@@ -198,6 +141,6 @@ export function tokenise(text: string): Word[] {
   const isNumbered = FIRST_ITEM_NUMBERS.test(cleaned);
   const scanner = new Scanner({ cleaned, asides, isNumbered, mayVary: MAY_VARY.test(cleaned) });
   const words = scanner.scan(0, cleaned.length, markers);
-  if (cleaned.includes('\n') && !hasWordALine(cleaned)) promoteLineBreaks(words, cleaned);
+  if (cleaned.includes('\n')) promoteLineBreaks(words, cleaned);
   return words;
 }

@@ -20,6 +20,9 @@ export const PLANT_FORMS = setOf(`
 /** Forms that may follow another, as in "Leaf Juice Powder". */
 export const FURTHER_FORMS = setOf('extract powder unsaponifiables filtrate oil');
 
+/** They end a word that changes what follows it. */
+export const MODIFIER_ENDING = /(?:yl|ed|ic|ium|oxy|eth|ylene)$/;
+
 /** They end the name of something made from the ingredients named before them. */
 export const COMPOUND_ENDING =
   /(?:polymer|esters?|ferment|filtrate|lysate|glycerides?|amides?|ether|complex|conjugate|product|media)$/;

@@ -5,7 +5,12 @@ import {
   type IngredientTable,
   type PackedTable,
 } from '@porescore/core/ingredients';
-import { createLabelReader, type LabelReader } from '@porescore/core/reading';
+import {
+  createLabelReader,
+  indexTable,
+  type LabelReader,
+  type TableIndex,
+} from '@porescore/core/reading';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { bulkStorage } from '@/device/storage';
@@ -19,17 +24,13 @@ interface Downloaded {
   /** A later release of the app ships a table of its own, which then takes over. */
   replaces: string;
   packed: PackedTable;
+  index: TableIndex;
 }
 
 interface Loaded {
   table: IngredientTable;
   reader: LabelReader;
 }
-
-const withReader = (table: IngredientTable): Loaded => ({
-  table,
-  reader: rememberReadings(createLabelReader(table)),
-});
 
 const useLoaded = create<Partial<Loaded>>(() => ({}));
 let refreshing: Promise<unknown> | undefined;
@@ -38,17 +39,21 @@ let refreshing: Promise<unknown> | undefined;
 const importTable = () =>
   import('@porescore/core/bundled').catch(() => Promise.reject(new ConnectionLost()));
 
+function adopt(table: IngredientTable, index: TableIndex): Loaded {
+  const loaded = { table, reader: rememberReadings(createLabelReader(table, index)) };
+  useLoaded.setState(loaded);
+  return loaded;
+}
+
 async function load(): Promise<Loaded> {
-  const { bundledTable } = await importTable();
+  const { bundledTable, bundledIndex } = await importTable();
   const isLoaded = useLoaded.getState().table !== undefined;
   const saved = isLoaded ? null : await bulkStorage.get<Downloaded>(KEY).catch(() => null);
   const { table, reader } = useLoaded.getState();
   if (table && reader) return { table, reader };
-  const newest =
-    saved?.replaces === bundledTable.version ? unpackTable(saved.packed) : bundledTable;
-  const loaded = withReader(newest);
-  useLoaded.setState(loaded);
-  return loaded;
+  return saved?.replaces === bundledTable.version
+    ? adopt(unpackTable(saved.packed), saved.index)
+    : adopt(bundledTable, bundledIndex);
 }
 
 async function download(): Promise<void> {
@@ -56,10 +61,12 @@ async function download(): Promise<void> {
   const table = await call(getIngredients, {}, { headers: { 'If-None-Match': `"${version}"` } });
   if (table.version === version) return;
   const { bundledTable } = await importTable();
-  useLoaded.setState(withReader(table));
+  const index = indexTable(table);
+  adopt(table, index);
   await bulkStorage.set(KEY, {
     replaces: bundledTable.version,
     packed: packTable(table),
+    index,
   } satisfies Downloaded);
 }
 
