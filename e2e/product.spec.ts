@@ -44,6 +44,8 @@ test('a named product is found by others, who open it without using a scan', asy
   await expect
     .poll(async () => (await member.get(`/products?q=${member.handle}`)).body.items)
     .toHaveLength(1);
+  await button(page, 'Reviews').click();
+  await expect(page.getByRole('heading', { name: 'Reviews' })).toBeInViewport();
 
   const other = await server.signUp();
   const phone = await secondPhone(other);
@@ -125,4 +127,8 @@ test('a product that fails to load offers Retry, and only its creator can edit i
   await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(shown(page, 'You cannot edit this product')).toBeVisible();
+
+  await page.goto('/products/half-a-link');
+  await expect(shown(page, 'This could not be found')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
 });

@@ -26,6 +26,7 @@ test('check 1: a typed list scores 70 in the caution band', async ({ page, membe
   await expect(verdict).toContainText('1 flag');
   await expect(button(page, /^Isopropyl Myristate, 2nd: 5 × 6 = −30/)).toBeVisible();
   await expect(shown(page, DISCLAIMER)).toBeVisible();
+  await expect(button(page, /Aqua.*printed as “Water”/)).toBeVisible();
   await expect(shown(page, 'looks cut off')).toHaveCount(0);
   await expectAccessible(page);
 
@@ -92,16 +93,21 @@ test('a pasted draft survives a restart and is cleared once scored', async ({
 
   await page.reload();
   await expect(field(page, 'Ingredient list')).toHaveValue(CHECK_1);
+  await field(page, 'Brand').click();
   await button(page, 'Get Pore Score').dblclick();
   await expect(shown(page, /^Lumen · Makeup$/)).toBeVisible();
 
   await button(page, 'Back').click();
   await expect(field(page, 'Ingredient list')).toHaveValue('');
+  await expect(shown(page, '9 of 10 free scans left')).toBeInViewport();
   await expect(button(page, /^Unnamed product/)).toHaveCount(1);
   await expect(shown(page, DISCLAIMER)).toBeVisible();
 });
 
-test('a list that stops short is warned of, before and beside its score', async ({ page, member }) => {
+test('a list that stops short is warned of, before and beside its score', async ({
+  page,
+  member,
+}) => {
   await openAs(page, member);
   await field(page, 'Ingredient list').fill(`${CHECK_1}, Niacinamide,`);
   await expect(shown(page, 'looks cut off at the end')).toBeVisible();

@@ -17,6 +17,12 @@ export const isFixable = (item: ReadItem) => isUnread(item) || item.corrected;
 export const isRenamed = ({ inciName, text }: ReadItem) =>
   inciName !== null && inciName.toLowerCase() !== text.toLowerCase();
 
+/** Whether a member would look in vain on the pack for this name: Aqua where it says Water. */
+export function isHardToFind({ inciName, text }: ReadItem): boolean {
+  const [firstWord = ''] = inciName?.toLowerCase().split(/\W/) ?? [];
+  return !text.toLowerCase().includes(firstWord);
+}
+
 export function toneOf(item: { rating: number | null }): Tone {
   if (!isFlagged(item)) return 'neutral';
   return (item.rating ?? 0) >= LOWEST_HIGH_RATING ? 'high' : 'caution';

@@ -10,6 +10,8 @@ export function Toasts() {
   return (
     <Toaster
       theme={useContext(SchemeContext)}
+      // A stack of them would cover a form's first controls.
+      visibleToasts={1}
       // Below the header, which leaves Back within reach.
       offset={insets.top + sizes.header}
       icons={{

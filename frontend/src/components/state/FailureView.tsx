@@ -1,4 +1,4 @@
-import { messageOf } from '@/api/errors';
+import { messageOf, Refusal } from '@/api/errors';
 import { Notice } from '@/components/base';
 import { EmptyView } from './EmptyView';
 import { RetryButton } from './RetryButton';
@@ -10,6 +10,16 @@ interface ErrorProps {
 
 /** Fills the place of content that could not be loaded. */
 export function FailureView({ error, onRetry }: ErrorProps) {
+  // A 422 to a read means that the link's id is malformed.
+  if (error instanceof Refusal && [404, 422].includes(error.status)) {
+    return (
+      <EmptyView
+        icon="help-circle-outline"
+        title="This could not be found"
+        message="It may have been removed, or the link may be incomplete."
+      />
+    );
+  }
   return (
     <EmptyView
       icon="cloud-offline-outline"

@@ -112,7 +112,7 @@ function Introduction({ isForScan }: { isForScan: boolean }) {
           describeNextScan(allowance),
           isForScan && 'Your label is kept.',
         ]
-      : [`Without it you keep ${FREE_PLAN}, every rating and its sources.`];
+      : [`A free account has ${FREE_PLAN}, with every rating and its sources.`];
   return <Text color="secondary">{sentences.filter(Boolean).join(' ')}</Text>;
 }
 

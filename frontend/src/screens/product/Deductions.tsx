@@ -3,7 +3,7 @@ import type { LabelResult } from '@porescore/core/reading';
 import { listDeductions } from '@porescore/core/score';
 import { describeDeduction, describeRating, ordinal } from '@porescore/core/wording';
 import { Panel, Column, Divider, Pill, Row, Text, Touchable } from '@/components/base';
-import { toneOf } from '@/lib/labels';
+import { isHardToFind, toneOf } from '@/lib/labels';
 import { spacing } from '@/theme';
 import type { Place } from './IngredientLists';
 
@@ -37,6 +37,7 @@ export function Deductions({ reading: { ingredients, poreScore }, onOpen }: Dedu
               </Text>
               <Text variant="caption" color="secondary">
                 {describeRating(item)}
+                {isHardToFind(item) && `, printed as “${item.text}”`}
               </Text>
             </Column>
             <Pill

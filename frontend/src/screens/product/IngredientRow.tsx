@@ -3,7 +3,7 @@ import type { ReadItem } from '@porescore/core/reading';
 import { isFlagged } from '@porescore/core/score';
 import { describeRating } from '@porescore/core/wording';
 import { Column, Icon, Text, Touchable } from '@/components/base';
-import { isFixable, isRenamed, toneOf } from '@/lib/labels';
+import { isFixable, isHardToFind, toneOf } from '@/lib/labels';
 import { radii, spacing, useTints } from '@/theme';
 
 function describeOrigin({ corrected, chosen }: ReadItem): string {
@@ -36,8 +36,8 @@ export function IngredientRow({ item, position, canFix, onPress }: IngredientRow
         <Text variant="caption" color={tone}>
           {describeRating(item)}
         </Text>
-        {(item.corrected || (flagged && isRenamed(item))) && (
-          <Text variant="caption" color={flagged ? tone : 'link'}>
+        {(item.corrected || isHardToFind(item)) && (
+          <Text variant="caption" color={item.corrected && !flagged ? 'link' : tone}>
             {describeOrigin(item)} “{item.text}”
           </Text>
         )}

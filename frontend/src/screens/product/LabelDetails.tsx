@@ -19,7 +19,8 @@ export interface LabelDetailsProps {
   firstRows?: number;
   /** Absent where the member may not correct this label. */
   saver?: ChoiceSaver;
-  notices?: (reading: LabelResult) => ReactNode;
+  /** Follows the score. */
+  leading?: (reading: LabelResult) => ReactNode;
   /** Follows the ingredients. */
   children?: ReactNode;
 }
@@ -34,7 +35,7 @@ export function LabelDetails(
   const [opened, setOpened] = useState<Place>();
   return (
     <>
-      {props.notices?.(reading)}
+      {props.leading?.(reading)}
       <LookalikeNotices reading={reading} onOpen={setOpened} />
       {corrections && <ListChooser reading={reading} onChoose={corrections.chooseList} />}
       <Deductions reading={reading} onOpen={setOpened} />

@@ -31,6 +31,8 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
     }
   };
 
+  const reviews = product.name !== null && <ProductReviews productId={product.id} />;
+  const leadsWithReviews = route.params.first === 'reviews';
   return (
     <LabelReport
       title={TITLE}
@@ -38,6 +40,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
       label={product}
       reader={reader}
       firstRows={FIRST_ROWS}
+      leading={() => leadsWithReviews && reviews}
       saver={product.canEdit ? { save, isFree: role === 'moderator' } : undefined}
       actions={
         product.canEdit && (
@@ -49,7 +52,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
         )
       }
     >
-      {product.name !== null && <ProductReviews productId={product.id} />}
+      {!leadsWithReviews && reviews}
     </LabelReport>
   );
 }

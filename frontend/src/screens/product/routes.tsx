@@ -4,7 +4,8 @@ import { MethodScreen } from './MethodScreen';
 import { ProductScreen } from './ProductScreen';
 
 export type ProductRoutes = {
-  Product: { productId: string };
+  /** `first` puts the reviews above the ingredients, for a member who has just read those. */
+  Product: { productId: string; first?: 'reviews' };
   EditProduct: { productId: string };
   Method: undefined;
 };

@@ -72,7 +72,7 @@ export function RoutineScreen() {
           <ActionButton
             compact
             label="Shelf"
-            variant="outline"
+            variant="plain"
             icon="albums-outline"
             onPress={() => navigation.navigate('Shelf')}
           />

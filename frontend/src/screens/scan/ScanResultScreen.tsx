@@ -65,11 +65,13 @@ function Result(props: ResultProps) {
             compact
             variant="plain"
             label="Reviews"
-            onPress={() => navigation.navigate('Product', { productId: product.id })}
+            onPress={() =>
+              navigation.navigate('Product', { productId: product.id, first: 'reviews' })
+            }
           />
         )
       }
-      notices={(reading) => (
+      leading={(reading) => (
         <>
           {reading.band ? <PartialListNotice {...props} /> : <EditTextButton scan={scan} />}
           {product.name !== null && !scan.waiting && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 import { ActionButton, Screen } from '@/components/base';
 import { ErrorNotice, OfflineBanner } from '@/components/state';
 import { LabelCapture } from '@/screens/camera/LabelCapture';
@@ -15,20 +15,25 @@ const NO_ERRORS: DraftErrors = {};
 
 export function ScanScreen() {
   const navigation = useNavigation();
+  const scrollRef = useRef<ScrollView>(null);
   const textRef = useRef<TextInput>(null);
   const nameRef = useRef<TextInput>(null);
   const brandRef = useRef<TextInput>(null);
   const [errors, setErrors] = useState(NO_ERRORS);
   useEffect(() => useScanDraft.subscribe(() => setErrors(NO_ERRORS)), []);
 
-  const { submit, failure } = useSubmitDraft((found) => {
-    setErrors(found);
-    (found.text ? textRef : found.name ? nameRef : brandRef).current?.focus();
+  const { submit, failure } = useSubmitDraft({
+    onInvalid(found) {
+      setErrors(found);
+      (found.text ? textRef : found.name ? nameRef : brandRef).current?.focus();
+    },
+    onReturnFromScore: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
   });
 
   return (
     <Screen
       title="Scan a label"
+      scrollRef={scrollRef}
       actions={
         <ActionButton
           compact

@@ -13,15 +13,21 @@ export type DraftErrors = Partial<Record<'text' | 'name' | 'brand', string>>;
 
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
+interface SubmitListeners {
+  onInvalid(errors: DraftErrors): void;
+  /** The member is back from a scored result, with an empty draft. */
+  onReturnFromScore(): void;
+}
+
 /** Scores the draft, which is cleared only once it has a score. */
-export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
+export function useSubmitDraft({ onInvalid, onReturnFromScore }: SubmitListeners) {
   const navigation = useNavigation();
   const [failure, setFailure] = useState<unknown>();
   const isSubmitting = useRef(false);
-  const awaitsPurchase = useRef(false);
+  const leftFor = useRef<'paywall' | 'score'>(null);
 
   function openPaywall() {
-    awaitsPurchase.current = true;
+    leftFor.current = 'paywall';
     navigation.navigate('Paywall', { reason: 'limit' });
   }
 
@@ -48,9 +54,11 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
       scanId: submitted.scanId,
       ...(isCutOff && { photo: 'cut-off' }),
     });
+    if (reading.poreScore === null) return;
+    leftFor.current = 'score';
     // Clearing redraws this screen, which can wait until the score is in view.
     await afterPaint();
-    if (reading.poreScore !== null) clearDraft();
+    clearDraft();
   }
 
   function submit() {
@@ -62,12 +70,13 @@ export function useSubmitDraft(onInvalid: (errors: DraftErrors) => void) {
       .finally(() => (isSubmitting.current = false));
   }
 
-  const resumeAfterPaywall = useEffectEvent(() => {
-    const resumes = awaitsPurchase.current && !isAtLimit();
-    awaitsPurchase.current = false;
-    if (resumes) submit();
+  const onReturn = useEffectEvent(() => {
+    const from = leftFor.current;
+    leftFor.current = null;
+    if (from === 'score') onReturnFromScore();
+    if (from === 'paywall' && !isAtLimit()) submit();
   });
-  useEffect(() => navigation.addListener('focus', () => resumeAfterPaywall()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
 
   return { submit, failure };
 }
