@@ -29,9 +29,9 @@ const STEPS = {
   },
   networks: {
     needs: ['install'],
-    inputs: ['package-lock.json', 'ocr/compiler', 'ocr/kernels', 'ocr/src'],
+    inputs: ['package-lock.json', 'ocr/prepare', 'ocr/src/alphabet.ts'],
     output: 'ocr/generated/models',
-    command: 'npx tsx ocr/scripts/compile.ts',
+    command: 'npx tsx ocr/scripts/prepare.ts',
   },
   recogniser: {
     needs: ['networks'],

@@ -40,7 +40,7 @@ const roles = {
   async runNetworks(assets: Assets) {
     return proxy(
       await startNetworks({
-        kernels: await bytesOf(assets.kernels),
+        runtime: await bytesOf(assets.runtime),
         detector: await bytesOf(assets.detector),
         recogniser: await bytesOf(assets.recogniser),
       }),

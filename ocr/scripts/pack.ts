@@ -8,6 +8,8 @@ import { INGREDIENT_NAMES, loadModels } from '../node';
 
 /** A multiple of four, so that each part of a base64 text decodes alone. */
 const PART_LENGTH = 1_000_000;
+const WASM_PAGE_BYTES = 65_536;
+const MEMORY_CAP_BYTES = 512 * 2 ** 20;
 
 const workspace = join(import.meta.dirname, '..');
 const folder = join(workspace, '../frontend/public/ocr');
@@ -19,8 +21,13 @@ async function bundleWorker(): Promise<string> {
     minify: true,
     write: false,
     target: 'es2022',
+    // A classic worker has no import.meta.
+    define: { 'import.meta.url': 'self.location.href' },
   });
-  return outputFiles[0]!.text;
+  // The runtime reserves 4 GB, which iOS is reported to refuse.
+  const [before, after, ...more] = outputFiles[0]!.text.split('maximum:65536');
+  if (!after || more.length > 0) throw new Error('The runtime’s memory limit has moved.');
+  return `${before}maximum:${MEMORY_CAP_BYTES / WASM_PAGE_BYTES}${after}`;
 }
 
 /** A script on file:// has no declared encoding. */

@@ -3,5 +3,5 @@ export * from './faults';
 export type { Models, Networks } from './networks';
 export type { Pixels } from './pixels';
 export { readPhoto, type PhotoOutcome, type PhotoText, type ReadOptions } from './read-photo';
-export { startNetworks } from './inference';
+export { startNetworks } from './runtime';
 export { Spelling } from './spelling';

@@ -1,8 +1,8 @@
 import type { Pixels } from './pixels';
 
 export interface Models {
-  /** WebAssembly. */
-  kernels: Uint8Array;
+  /** onnxruntime's WebAssembly. */
+  runtime: Uint8Array;
   detector: Uint8Array;
   recogniser: Uint8Array;
 }
