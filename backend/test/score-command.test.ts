@@ -4,10 +4,9 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text as collectText } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { packageFile } from '../src/platform/package-files';
-import { scratchFolder } from './support/command';
+import { COMMAND, scratchFolder } from './support/command';
 
-const SCORE = [packageFile('dist/porescore.js'), 'score'];
+const SCORE = [COMMAND, 'score'];
 const LIST = 'Water, Isopropyl Myristate, Glycerin';
 
 const score = (args: string[], input = '') =>

@@ -7,7 +7,7 @@ import { onTestFinished } from 'vitest';
 import { packageFile } from '../../src/platform/package-files';
 import { createPostgresDatabase, postgresUrl } from './databases';
 
-const COMMAND = packageFile('dist/porescore.js');
+export const COMMAND = packageFile('dist/porescore.js');
 const withoutSettings = { PATH: process.env.PATH };
 
 export function scratchFolder() {

@@ -1,4 +1,4 @@
-import { hasLeadIn, isCode, isProse } from './appearance';
+import { firstKey, hasLeadIn, isCode, isProse } from './appearance';
 import type { Lexicon } from './lexicon';
 import type { MarkerKind } from './markers';
 import type { Segment } from './segment';
@@ -69,10 +69,16 @@ function endOfDenial(segments: Segment[], marker: number, lexicon: Lexicon): num
   return at;
 }
 
+/** On a line of its own, or a word such as "Warning", it takes no names from before it. */
+const isTitleAlone = (last: Segment | undefined) =>
+  last?.ingredient === null &&
+  (last.gap === Gap.Wrap || /^(?:warnings?|cautions?|directions?|note)$/.test(firstKey(last)));
+
 /** Removes the title from the end of a block: a short sentence, or the unknown words of a list. */
 function takeTitle({ kind, segments }: Block, following: Segment[]): Segment[] {
   let from = segments.length - 1;
-  while (from > 0 && (segments[from]?.gap ?? Gap.Line) < Gap.Line) from--;
+  const isWhole = isTitleAlone(segments[from]);
+  while (!isWhole && from > 0 && (segments[from]?.gap ?? Gap.Line) < Gap.Line) from--;
   const sentence = segments.slice(from);
   const known = countKnown(sentence);
   const isHeaded = from === 0 && kind !== 'plain';
@@ -126,8 +132,23 @@ function startsAnotherList(
   return repeats.length > 2 || followsMarketing;
 }
 
+/** Recognition takes semicolons for colons. Between two names of a list, a colon ends no title. */
+function mendColons(segments: Segment[], { water }: Lexicon): Segment[] {
+  return segments.map((right, at) => {
+    const left = segments[at - 1];
+    if (right.gap !== Gap.Colon || !left?.ingredient || !right.ingredient) return right;
+    const startsLine = left.gap === Gap.Line || left.gap === Gap.Paragraph;
+    const isTitle =
+      (startsLine && left.ingredient !== water) ||
+      right.ingredient === water ||
+      right.ingredient === left.ingredient;
+    return isTitle ? right : { ...right, gap: Gap.Comma };
+  });
+}
+
 /** Divides the text at its headings and titles, leaving out what "free from" claims name. */
-export function findBlocks(segments: Segment[], lexicon: Lexicon): Block[] {
+export function findBlocks(found: Segment[], lexicon: Lexicon): Block[] {
+  const segments = mendColons(found, lexicon);
   let block: Block = { kind: 'plain', heading: null, title: [], segments: [] };
   const blocks = [block];
   const open = (kind: Block['kind'], heading: Segment | null, title: Segment[]) =>

@@ -84,13 +84,14 @@ interface Around {
 }
 
 /** Whether a name could end here. */
-function cluesBefore({ previous, left }: Around, lexicon: Lexicon): string[] {
+function cluesBefore({ previous, left, right }: Around, lexicon: Lexicon): string[] {
   const kind = kindOf(left, lexicon);
   const ending = endingClassOf(left);
   const opening = habitOf(firstKey(left), 'first', lexicon);
   const earlier = previous && `${endingClassOf(previous)} ${sideOf(previous)}`;
   return [
     `left word ${endingWordOf(left)}`,
+    `left name ${left.ingredient?.id ?? 'none'} ${sideOf(right)}`,
     `left letters ${lastKey(left).slice(-3)}`,
     `left class ${kind} ${ending}`,
     `left habit ${kind} ${habitOf(lastKey(left), 'last', lexicon)}`,
@@ -135,6 +136,7 @@ function cluesAcross({ previous, left, right, next }: Around, lexicon: Lexicon):
     `class and word ${ending} ${first}`,
     `class and kind ${ending} ${rightKind}`,
     `kind and class ${leftKind} ${classOf(first)}`,
+    `classes ${ending} ${classOf(first)}`,
     `alone ${leftKind} ${!previous} ${rightKind} ${!next}`,
     `continues ${leftKind} ${lexicon.startsName(keyOfWords(left.words) + first)}`,
     `repaired ${left.edits > 0} ${right.edits > 0}`,
@@ -153,9 +155,11 @@ export function cluesAt(pieces: Segment[], at: number, lexicon: Lexicon): string
   const previous = across(left.gap, pieces[at - 2]);
   const next = across(pieces[at + 1]?.gap, pieces[at + 1]);
   const around = { previous, left, right, next };
+  const compound = wayToCompound(pieces, at);
   return cluesBefore(around, lexicon).concat(
     cluesAfter(around, lexicon),
     cluesAcross(around, lexicon),
-    `compound ${kindOf(left, lexicon)} ${wayToCompound(pieces, at)}`,
+    `compound ${kindOf(left, lexicon)} ${compound}`,
+    `classes ${endingClassOf(left)} ${classOf(firstKey(right))} ${compound !== 'none'}`,
   );
 }

@@ -53,11 +53,13 @@ const isDerivative = (left: Segment, right: Segment) =>
 function isLostComma(left: Segment, right: Segment, context: Context): boolean {
   const { lexicon, lostCommas, odds, bar } = context;
   const lead = (odds.get(right.words[0]) ?? -Infinity) - bar;
-  if (!hasFlag(left) && !hasFlag(right)) return lead > 0;
+  const isCompound = COMPOUND_ENDING.test(lastKey(right));
+  if (!hasFlag(left) && !hasFlag(right)) return lead > 0 && (lostCommas > 1 || !isCompound);
+  if (lostCommas < 2 || isOpenEnded(left)) return false;
   const isPart = hasFlag(left)
-    ? COMPOUND_ENDING.test(lastKey(right)) || firstKey(right) === 'carboxylic'
-    : isModifier(lastKey(left), lexicon) || isOpenEnded(left);
-  return lostCommas > 1 && lead > (isPart ? PART_MARGIN : 0);
+    ? isCompound || firstKey(right) === 'carboxylic'
+    : isModifier(lastKey(left), lexicon);
+  return lead > (isPart ? PART_MARGIN : 0);
 }
 
 /** Whether the unknown words after a name are something else than the rest of a longer name. */

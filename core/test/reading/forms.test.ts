@@ -37,6 +37,17 @@ describe('separators', () => {
     expect(reading('Aqua\nLanolin\nAlcohol')).toBe('Aqua | Lanolin | Alcohol');
   });
 
+  test('a name is not taken for the common name of the one before it', () => {
+    expect(reading('Aqua, Honey Honey Extract, Mica')).toBe('Aqua | Mel | Mel Extract | Mica');
+  });
+
+  test('a flag is not swallowed by a long unknown name where commas are lost', () => {
+    const unknown = 'Vorplexyl Hydroxyethyl Palmitamide';
+    expect(reading(`Aqua Glycerin, Silica Talc, Cetyl Alcohol ${unknown}, Mica`)).toBe(
+      `Aqua | Glycerin | Silica | Talc | Cetyl Alcohol | ?${unknown} | Mica`,
+    );
+  });
+
   test('an unknown name between lost commas keeps its place', () => {
     expect(
       reading('Aqua Glycerin, Silica Talc, Mica Vorplex Dust Isopropyl Myristate, Kaolin'),

@@ -39,6 +39,11 @@ describe('finding the list', () => {
     ['a footnote that names one', `${LIST}*\n*Derived from coconut oil`],
     ['batch codes', `1067659 FS21 ${LIST}. <ILN37123> (F.I.L. B2004/1)`],
     ['the maker', `${LIST} Made in France by Example Ltd, 12 Rue Verte, Paris. 50 ml`],
+    ['a warning with no stop before it', `${LIST.replace(', Iso', '. Iso')} Warning: avoid eyes`],
+    ['a garbled title below it', `${LIST.replace(', Iso', '. Iso')}\nWanins: usum sagia tula`],
+    ['colons for its separators', `Ingredients: ${LIST.replaceAll(',', ':')}`],
+    ['a colon after its water', LIST.replace(',', ':')],
+    ['a stop and then a colon in it', LIST.replace(', Niacinamide,', '. Niacinamide:')],
     ['a retailer’s note', `${LIST}. NOTE: Ingredients may vary by shade from the above listing.`],
     [
       'another script beside it',

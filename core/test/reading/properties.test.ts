@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bundledTable } from '../../src/bundled';
+import { bundledIndex, bundledTable } from '../../src/bundled';
 import { createLabelReader, MAX_LABEL_LENGTH } from '../../src/reading';
 import { countEdits } from '../../src/reading/nearby';
 import { reader } from './support';
@@ -170,5 +170,15 @@ test('edits are counted as the textbook counts them', () => {
       (a, b, limit) => countEdits(a, b, limit) === Math.min(limit + 1, textbook(a, b)),
     ),
     RUNS,
+  );
+});
+
+test('the index that ships, stored as JSON, reads as one made on the spot', () => {
+  const { read } = createLabelReader(bundledTable, JSON.parse(JSON.stringify(bundledIndex)));
+  fc.assert(
+    fc.property(label, (text) => {
+      expect(read(text)).toEqual(reader.read(text));
+    }),
+    { ...RUNS, numRuns: 100 },
   );
 });
