@@ -32,8 +32,10 @@ function classifyGap(between: string, previous: Word, key: string): Gap {
   if (gap.includes(':')) return isLakeNumber ? Gap.Glued : Gap.Colon;
   if (/[,;]/.test(gap)) return Gap.Comma;
   if (/\n *\n/.test(gap)) return Gap.Paragraph;
+  // A bullet starts a line even after a full stop, where an asterisk starts a footnote.
+  if (/\n *[|-]/.test(gap)) return Gap.Line;
   if (/[.!?]/.test(gap) && !ABBREVIATIONS.has(previous.key)) return Gap.Stop;
-  if (/\n *[|*-]/.test(gap)) return Gap.Line;
+  if (/\n *\*/.test(gap)) return Gap.Line;
   if (gap.includes('|')) return Gap.Comma;
   if (/ -+[ \n]/.test(gap)) return Gap.Dash;
   if (/[&+]/.test(gap)) return Gap.And;

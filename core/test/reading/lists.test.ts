@@ -20,6 +20,10 @@ describe('finding the list', () => {
       `-Coconut Oil: Softens skin.\n-Lanolin, Cocoa Butter, and Shea Butter: Help it to glow.\n\n${LIST}.`,
     ],
     [
+      'marketing bullets after it',
+      `${LIST}.\n\n-Lactic Acid: Acts gently.\n-Aloe Vera, Honey and Lanolin: Smooth the skin.`,
+    ],
+    [
       'marketing that names ingredients',
       `Enriched with honey, coconut oil, lanolin, cocoa butter and squalane. ${LIST}.`,
     ],
