@@ -30,10 +30,14 @@ export function LabelReport(props: LabelReportProps) {
   return (
     <Screen
       title={title}
-      actions={actions}
+      actions={showsDetails && actions}
       footer={showsDetails && <ShelfActions {...actionProps} />}
     >
-      <ProductHeading product={product} waiting={waiting} onName={ensureNamed} />
+      <ProductHeading
+        product={product}
+        waiting={waiting}
+        onName={showsDetails ? ensureNamed : undefined}
+      />
       <Verdict reading={reading} />
       {showsDetails && <LabelDetails {...details} reading={reading} actionProps={actionProps} />}
       <Disclaimer />

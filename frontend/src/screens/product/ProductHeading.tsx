@@ -5,7 +5,7 @@ import { CATEGORY_LOOKS, productTitle, WAITING } from '@/lib/appearance';
 interface ProductHeadingProps {
   product: Product;
   waiting?: boolean;
-  onName: () => void;
+  onName?: () => void;
 }
 
 export function ProductHeading({ product, waiting, onName }: ProductHeadingProps) {
@@ -25,7 +25,7 @@ export function ProductHeading({ product, waiting, onName }: ProductHeadingProps
           {product.hidden && <Pill icon="eye-off-outline" label="Hidden" />}
         </Row>
       </Column>
-      {product.name === null && (
+      {product.name === null && onName && (
         <ActionButton compact variant="soft" label="Name it" onPress={onName} />
       )}
     </Row>
