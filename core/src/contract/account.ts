@@ -31,18 +31,18 @@ const givenPasswordSchema = z
   .min(1, 'Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `A password can be at most ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(8, 'Use at least 8 characters.')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const handleSchema = z
+const handleSchema = z
   .string()
   .trim()
   .overwrite((handle) => handle.replace(/^@/, ''))
   .regex(/^\w{3,20}$/, 'Use 3 to 20 letters, digits or underscores.');
 
-export const displayNameSchema = lineSchema('A display name', 50).min(1, 'Enter a display name.');
+const displayNameSchema = lineSchema('A display name', 50).min(1, 'Enter a display name.');
 
 export const disclaimerAcceptedAtSchema = z.iso.datetime({
   offset: true,
@@ -51,7 +51,7 @@ export const disclaimerAcceptedAtSchema = z.iso.datetime({
 
 export const contactHashSchema = z.string().regex(/^[0-9a-f]{64}$/, 'Send SHA-256 hashes only.');
 
-export const meSchema = z.object({
+const meSchema = z.object({
   id: idSchema,
   email: z.string().nullable(),
   /** Null until the profile is set up, like `displayName`. */

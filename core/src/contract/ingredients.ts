@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EVIDENCE_LEVELS } from '../ingredients';
 import { defineRoute } from './route';
 
-export const ingredientSchema = z.object({
+const ingredientSchema = z.object({
   id: z.string(),
   inciName: z.string(),
   aliases: z.array(z.string()),

@@ -31,7 +31,7 @@ export const scoreSchema = z.object({
 });
 export type Score = z.infer<typeof scoreSchema>;
 
-export const labelItemSchema = z.object({
+const labelItemSchema = z.object({
   text: z.string(),
   ingredientId: z.string().nullable(),
   inciName: z.string().nullable(),

@@ -8,7 +8,7 @@ import { defineRoute } from './route';
 export const TARGET_TYPES = ['post', 'review', 'user', 'product'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
-export const MAX_REASON_LENGTH = 1000;
+const MAX_REASON_LENGTH = 1000;
 
 export const newReportSchema = z.object({
   targetType: z.enum(TARGET_TYPES),
@@ -22,7 +22,7 @@ export const newReportSchema = z.object({
 export type NewReport = z.infer<typeof newReportSchema>;
 
 /** One of `post`, `member` and `product` holds the reported thing. A review comes as its post. */
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: idSchema,
   targetType: z.enum(TARGET_TYPES),
   targetId: idSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from './route';
 
-export const ingredientNotesSchema = z.object({
+const ingredientNotesSchema = z.object({
   /** Changes whenever a note does. */
   version: z.string(),
   /** Each text once, with every ingredient that it describes. */

@@ -8,12 +8,12 @@ import { defineRoute } from './route';
 
 export const MAX_CONTACT_HASHES = 5000;
 
-export const personSchema = memberSchema.extend({ isFollowed: z.boolean() });
+const personSchema = memberSchema.extend({ isFollowed: z.boolean() });
 export type Person = z.infer<typeof personSchema>;
 
 const productsSchema = z.array(productSummarySchema);
 
-export const profileSchema = personSchema.extend({
+const profileSchema = personSchema.extend({
   hidden: z.boolean(),
   followerCount: z.int(),
   followingCount: z.int(),

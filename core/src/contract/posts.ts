@@ -7,7 +7,7 @@ import { reviewContentSchema } from './reviews';
 import { defineRoute } from './route';
 
 export const POST_TYPES = ['review', 'share', 'scan'] as const;
-export const MAX_CAPTION_LENGTH = 500;
+const MAX_CAPTION_LENGTH = 500;
 
 export const captionSchema = z
   .string()

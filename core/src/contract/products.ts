@@ -7,7 +7,7 @@ export const CATEGORIES = ['skincare', 'makeup'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
 export const brandSchema = lineSchema('A brand', 100);
-export const productNameSchema = lineSchema('A product name', 200);
+const productNameSchema = lineSchema('A product name', 200);
 export const requiredProductNameSchema = productNameSchema.min(1, 'Enter the product’s name.');
 
 export const productSummarySchema = scoreSchema.extend({
@@ -27,7 +27,7 @@ export const productSchema = productSummarySchema.extend({
 });
 export type Product = z.infer<typeof productSchema>;
 
-export const productWithReadingSchema = productSchema.extend({
+const productWithReadingSchema = productSchema.extend({
   ...readingSchema.shape,
   ingredientIds: z.array(z.string()),
   unmatched: z.array(z.string()),

@@ -18,7 +18,7 @@ export const reviewContentSchema = z.object({
   photos: z.array(photoSchema),
 });
 
-export const reviewSchema = reviewContentSchema.extend({
+const reviewSchema = reviewContentSchema.extend({
   postId: idSchema,
   productId: idSchema,
   author: memberSchema,
@@ -37,7 +37,7 @@ export const reviewDraftSchema = z.object({
 });
 export type ReviewDraft = z.infer<typeof reviewDraftSchema>;
 
-export const productCommunitySchema = z.object({
+const productCommunitySchema = z.object({
   reviewCount: z.int(),
   averageRating: z.number().nullable(),
   /** How many people whom the member follows have it in use or as a favourite. */

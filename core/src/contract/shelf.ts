@@ -10,7 +10,7 @@ export const SHELF_PAGE_SIZE = 200;
 export const ownScanSchema = scanSchema.omit({ product: true });
 export type OwnScan = z.infer<typeof ownScanSchema>;
 
-export const shelfItemSchema = z.object({
+const shelfItemSchema = z.object({
   id: idSchema,
   productId: idSchema,
   status: z.enum(SHELF_STATUSES),
@@ -22,7 +22,7 @@ export const shelfItemSchema = z.object({
 export type ShelfItem = z.infer<typeof shelfItemSchema>;
 
 const stepsSchema = z.array(z.object({ id: idSchema, productId: idSchema, position: z.int() }));
-export const routinesSchema = z.object({ am: stepsSchema, pm: stepsSchema });
+const routinesSchema = z.object({ am: stepsSchema, pm: stepsSchema });
 export type Routines = z.infer<typeof routinesSchema>;
 
 /** Routines compare ids as text, where the database would ignore case. */

@@ -29,7 +29,7 @@ export function unlistedPlant(name: string): NamedIngredient {
 
 export const isPlantWord = (word: string) => PLANT_PARTS.has(word) || PLANT_FORMS.has(word);
 
-export const isBinomial = ({ name }: Species) =>
+const isBinomial = ({ name }: Species) =>
   /^(?!\w+(?:ed|yl) )\w+ \w+(?:[aeiosx]|um|on|or)\b/.test(name);
 
 const SEED = /\b(?:seeds?|kernel|nut|bean|pit) /g;

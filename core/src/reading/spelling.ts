@@ -31,7 +31,7 @@ const shapeOf = (word: string) =>
     .replace(/5/g, 's')
     .replace(/q/g, 'g');
 
-export const looksAlike = (a: string, b: string) => shapeOf(a) === shapeOf(b);
+const looksAlike = (a: string, b: string) => shapeOf(a) === shapeOf(b);
 
 /** Chemistry could spell a word so, whether or not the table holds it. */
 export const isSystematic = (word: string) => word.length <= 40 && SYSTEMATIC.test(word);

@@ -46,7 +46,7 @@ function check(holds: boolean, problem: string): void {
 }
 
 /** Gives the leaf of a chain that was the App Store's at `signedAt`: receipts outlive their leaf. */
-export function verifyChain(x5c: unknown, rootFingerprint: string, signedAt: number) {
+function verifyChain(x5c: unknown, rootFingerprint: string, signedAt: number) {
   const chain = chainShape.parse(x5c);
   const [leaf, intermediate, root] = chain;
   check(
