@@ -52,5 +52,7 @@ export async function hastenTimeouts(page: Page): Promise<{ restore(): Promise<v
     };
     return send;
   });
-  return { restore: () => hastened.evaluate((send) => void (XMLHttpRequest.prototype.send = send)) };
+  return {
+    restore: () => hastened.evaluate((send) => void (XMLHttpRequest.prototype.send = send)),
+  };
 }

@@ -18,7 +18,10 @@ test('a label is read once however its lack of choices is written, until others 
 });
 
 test('whatever was read before, a reading is that of its own text and choices', () => {
-  const word = fc.record({ text: fc.constant('Zorblax'), ingredientId: fc.constantFrom(null, 'mica') });
+  const word = fc.record({
+    text: fc.constant('Zorblax'),
+    ingredientId: fc.constantFrom(null, 'mica'),
+  });
   const choices: fc.Arbitrary<Choices> = fc.record(
     { list: fc.nat(2), words: fc.array(word, { maxLength: 1 }) },
     { requiredKeys: [] },
