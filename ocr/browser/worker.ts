@@ -38,13 +38,15 @@ const roles = {
   },
 
   async runNetworks(assets: Assets) {
-    return proxy(
-      await startNetworks({
-        runtime: await bytesOf(assets.runtime),
-        detector: await bytesOf(assets.detector),
-        recogniser: await bytesOf(assets.recogniser),
-      }),
-    );
+    const runtime = await bytesOf(assets.runtime);
+    const networks = await startNetworks({
+      runtime,
+      detector: await bytesOf(assets.detector),
+      recogniser: await bytesOf(assets.recogniser),
+    });
+    // The runtime holds on to these 15 MB once it has compiled them, so they are taken from it.
+    structuredClone(null, { transfer: [runtime.buffer] });
+    return proxy(networks);
   },
 
   async readPhotos(assets: Assets) {

@@ -5,6 +5,7 @@ import { ALPHABET } from '../src/alphabet';
 import type { Models } from '../src/networks';
 import { fuseLayers } from './fuse-layers';
 import { Graph, intsAttribute } from './onnx-graph';
+import { quantise } from './quantise';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -68,5 +69,7 @@ export async function prepareNetworks(): Promise<Omit<Models, 'runtime'>> {
   allowAnyHeight(recogniser);
   fuseLayers(detector);
   fuseLayers(recogniser);
+  recogniser.raiseToOpset11();
+  quantise(recogniser);
   return { detector: detector.encode(), recogniser: recogniser.encode() };
 }

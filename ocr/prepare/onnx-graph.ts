@@ -5,6 +5,9 @@ import type { onnx as Onnx } from '../../node_modules/onnxruntime-web/lib/onnxjs
 const fromRuntime = createRequire(createRequire(import.meta.url).resolve('onnxruntime-web'));
 const { onnx } = fromRuntime('../lib/onnxjs/ort-schema/protobuf/onnx.js') as { onnx: typeof Onnx };
 
+/** Of a matrix and of a convolution's kernel. */
+const KERNEL_RANKS = [2, 4];
+
 export type GraphNode = Onnx.NodeProto;
 
 export interface Weights {
@@ -41,6 +44,10 @@ export class Graph {
     this.constants.set(name, { dims, dataType: onnx.TensorProto.DataType.FLOAT, rawData });
   }
 
+  setBytes(name: string, dims: number[], rawData: Uint8Array): void {
+    this.constants.set(name, { dims, dataType: onnx.TensorProto.DataType.UINT8, rawData });
+  }
+
   readersOf(node: GraphNode): GraphNode[] {
     return this.nodes.filter(({ input }) => input.includes(node.output[0]!));
   }
@@ -58,6 +65,21 @@ export class Graph {
     );
   }
 
+  /** From operator set 9. Of the recogniser's operators only Slice differs: its bounds are inputs. */
+  raiseToOpset11(): void {
+    this.model.opsetImport = [{ version: 11 }];
+    for (const node of this.nodes.filter(({ opType }) => opType === 'Slice')) {
+      for (const bound of ['starts', 'ends', 'axes']) {
+        const int64Data = node.attribute.find(({ name }) => name === bound)!.ints!;
+        const name = `${node.output[0]}.${bound}`;
+        const dataType = onnx.TensorProto.DataType.INT64;
+        this.constants.set(name, { dims: [int64Data.length], dataType, int64Data });
+        node.input.push(name);
+      }
+      node.attribute = [];
+    }
+  }
+
   freeInputHeight(): void {
     this.model.graph!.input![0]!.type!.tensorType!.shape!.dim![2] = { dimParam: 'height' };
   }
@@ -66,26 +88,25 @@ export class Graph {
     this.model.graph!.output![0]!.type!.tensorType!.shape!.dim!.at(-1)!.dimValue = count;
   }
 
-  /** Kernels are stored at half precision, to halve the download; loading widens them again. */
   encode(): Uint8Array {
     const used = new Set(this.nodes.flatMap(({ input }) => input));
-    const { FLOAT, FLOAT16 } = onnx.TensorProto.DataType;
-    const casts: Onnx.INodeProto[] = [];
     const initializer = [...this.constants]
       .filter(([name]) => used.has(name))
       .map(([name, tensor]) => {
         const { dims = [], values = [] } = this.weights(name) ?? {};
-        if (dims.length < 2) return { ...tensor, name };
-        const half = `${name}.half`;
-        const to = { name: 'to', i: FLOAT, type: onnx.AttributeProto.AttributeType.INT };
-        casts.push({ opType: 'Cast', input: [half], output: [name], attribute: [to] });
-        const rawData = new Uint8Array(Uint16Array.from(values, toHalfPrecision).buffer);
-        return { name: half, dims, dataType: FLOAT16, rawData };
+        if (!KERNEL_RANKS.includes(dims.length)) return { ...tensor, name };
+        const rawData = new Uint8Array(Float32Array.from(values, toHalfPrecision).buffer);
+        return { name, dims, dataType: tensor.dataType, rawData };
       });
-    const node = [...casts, ...this.nodes];
-    const graph = { ...this.model.graph, node, initializer, valueInfo: [] };
+    const graph = { ...this.model.graph, node: this.nodes, initializer, valueInfo: [] };
     return onnx.ModelProto.encode({ ...this.model, irVersion: 7, graph }).finish();
   }
+}
+
+export function castToFloat(input: string, output: string): Onnx.INodeProto {
+  const type = onnx.AttributeProto.AttributeType.INT;
+  const to = { name: 'to', i: onnx.TensorProto.DataType.FLOAT, type };
+  return { opType: 'Cast', input: [input], output: [output], attribute: [to] };
 }
 
 export function floatAttribute(name: string, f: number): Onnx.IAttributeProto {
@@ -96,9 +117,8 @@ export function intsAttribute(name: string, ints: number[]): Onnx.IAttributeProt
   return { name, ints, type: onnx.AttributeProto.AttributeType.INTS };
 }
 
+/** Leaves a float's low bits zero, so that the download compresses to little over half. */
 function toHalfPrecision(value: number): number {
-  const exponent = Math.max(Math.floor(Math.log2(Math.abs(value))), -14);
-  if (exponent > 14) throw new Error(`A weight of ${value} does not fit half precision.`);
-  const steps = Math.round(Math.abs(value) / 2 ** (exponent - 10));
-  return (value < 0 ? 0x8000 : 0) | (((exponent + 14) << 10) + steps);
+  const step = 2 ** (Math.max(Math.floor(Math.log2(Math.abs(value))), -14) - 10);
+  return Math.round(value / step) * step;
 }

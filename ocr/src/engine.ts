@@ -6,13 +6,10 @@ export interface Engine extends Networks {
   spelling: Spelling;
 }
 
-/** One core is left for the screen where there are more than two, and each worker costs memory. */
+/** A third worker would save about a tenth of the time, and cost 70 MB more. */
 export function workerCount(cores: number): number {
-  return cores > 3 ? 3 : Math.min(cores, 2);
+  return Math.min(cores, 2);
 }
-
-/** The detector takes most of a worker's memory, so not every worker runs it. */
-const MOST_DETECTORS = 2;
 
 /** Gives each job to the next free worker, in the order asked. */
 function shareOut(workers: readonly Networks[], isCancelled: () => boolean) {
@@ -38,11 +35,10 @@ export function createEngine(
   spelling: Spelling,
   isCancelled = () => false,
 ): Engine {
-  const toDetector = shareOut(workers.slice(0, MOST_DETECTORS), isCancelled);
-  const toRecogniser = shareOut(workers, isCancelled);
+  const toWorker = shareOut(workers, isCancelled);
   return {
     spelling,
-    detect: (image) => toDetector((worker) => worker.detect(image)),
-    recognise: (line) => toRecogniser((worker) => worker.recognise(line)),
+    detect: (image) => toWorker((worker) => worker.detect(image)),
+    recognise: (line) => toWorker((worker) => worker.recognise(line)),
   };
 }

@@ -1,4 +1,4 @@
-import type { Spelling } from './spelling';
+import { isFamiliar, type Spelling } from './spelling';
 
 /** Reads the row at an index of the pack's rows, in reading order. */
 type RowReader = (index: number) => Promise<string>;
@@ -20,8 +20,8 @@ const ROWS_AFTER = 2;
 const SECOND_SECTION = /in\s?act[ií]|other\s?ingr|non.?m[eé]dic|drug\s?facts/i;
 
 function evidenceIn(text: string, spelling: Spelling): number {
-  const { familiar, runs } = spelling.familiarity(text);
-  return familiar >= 5 && familiar >= 0.5 * runs ? familiar : 0;
+  const tally = spelling.familiarity(text);
+  return isFamiliar(tally) ? tally.familiar : 0;
 }
 
 /**

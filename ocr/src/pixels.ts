@@ -17,6 +17,14 @@ export function turn(pixels: Pixels, quarters: 1 | 2): Pixels {
   return { data: new Uint8Array(to.buffer), width: height, height: width };
 }
 
+export function columnsOf({ data, width, height }: Pixels, from: number, to: number): Pixels {
+  const part = new Uint8Array(4 * (to - from) * height);
+  for (let y = 0; y < height; y++) {
+    part.set(data.subarray(4 * (y * width + from), 4 * (y * width + to)), 4 * y * (to - from));
+  }
+  return { data: part, width: to - from, height };
+}
+
 export function halve({ data, width, height }: Pixels): Pixels {
   const half = { width: width >> 1, height: height >> 1 };
   const to = new Uint8Array(half.width * half.height * 4);

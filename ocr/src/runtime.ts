@@ -2,6 +2,14 @@ import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import type { Models, Networks } from './networks';
 import type { Pixels } from './pixels';
 
+const OPTIONS: InferenceSession.SessionOptions = {
+  // Every input has its own size, so memory set aside for one would not serve the next.
+  enableCpuMemArena: false,
+  enableMemPattern: false,
+  // The build has merged the layers already. Optimising again adds 100 MB to the first photo's peak.
+  graphOptimizationLevel: 'disabled',
+};
+
 /** Three planes, blue, green and red, of values from -1 to 1. */
 function toTensor({ data, width, height }: Pixels): Tensor {
   const area = width * height;
@@ -23,15 +31,11 @@ export async function startNetworks(models: Models): Promise<Networks> {
   // The runtime's own threads need cross-origin isolation, which a file:// page cannot have.
   env.wasm.numThreads = 1;
   env.wasm.wasmBinary = models.runtime;
-  // Every input has its own size, so memory set aside for one would not serve the next.
-  const options = { enableCpuMemArena: false, enableMemPattern: false };
-  const recogniser = await InferenceSession.create(models.recogniser, options);
+  const recogniser = await InferenceSession.create(models.recogniser, OPTIONS);
+  const detector = await InferenceSession.create(models.detector, OPTIONS);
   env.wasm.wasmBinary = undefined;
-  const detectorModel = models.detector;
-  let detector: Promise<InferenceSession> | undefined;
   return {
-    detect: async (image) =>
-      run(await (detector ??= InferenceSession.create(detectorModel, options)), image),
+    detect: (image) => run(detector, image),
     recognise: (line) => run(recogniser, line),
   };
 }

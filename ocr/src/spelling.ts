@@ -4,6 +4,11 @@ const SYMBOL_COUNT = 32;
 const OTHER_TEXT = 0.03;
 const LABEL_WORDS = ['active ingredients', 'inactive ingredients', 'ingredients', 'may contain'];
 
+export interface Familiarity {
+  familiar: number;
+  runs: number;
+}
+
 /** Case and the kind of separator say nothing about a name, and no digit is likelier than another. */
 export function symbolOf(character: string): string {
   if (/\d/.test(character)) return '0';
@@ -43,7 +48,7 @@ export class Spelling {
   }
 
   /** Counts a text's runs of five letters, and how many of them occur in an ingredient's name. */
-  familiarity(text: string): { familiar: number; runs: number } {
+  familiarity(text: string): Familiarity {
     let context = '';
     const tally = { familiar: 0, runs: 0 };
     for (const symbol of [...text].map(symbolOf)) {
@@ -64,6 +69,11 @@ export class Spelling {
     const { total = 0, kinds = 0 } = this.contexts.get(context) ?? {};
     this.contexts.set(context, { total: total + 1, kinds: count ? kinds : kinds + 1 });
   }
+}
+
+/** Whether text is mostly spelt like ingredients, and long enough to tell. */
+export function isFamiliar({ familiar, runs }: Familiarity): boolean {
+  return familiar >= 5 && familiar >= 0.5 * runs;
 }
 
 /** A space or mark straight after a separator adds nothing. */

@@ -13,29 +13,32 @@ export interface Survey {
   strips: Strip[];
 }
 
-const FIRST_LOOK_AREA = 300_000;
+/** In cells. The second is for print too small to show in the first. */
+const FIRST_LOOK_AREAS = [300_000, 1_500_000];
 const CLOSE_LOOK_AREA = 800_000;
 /** Heights of a strip, in cells: where the detector parts lines best, and where it starts to fail. */
 const BEST_HEIGHT = 24;
 const LEAST_HEIGHT = 19;
 const MOST_HEIGHT = 38;
 const MOST_CRUMBS = 0.1;
+/** A longer photo than this gets fewer cells. */
+const MOST_ASPECT = 5.5;
+const FINEST_CELL = 1;
 const QUARTER = Math.PI / 2;
 const LEVEL_WITHIN = (4 * Math.PI) / 180;
 
 const areaOf = (box: Box) => (box.right - box.left) * (box.bottom - box.top);
 const stripsIn = (map: TextMap) => toStrips(traceLines(map), map.cell);
 
-async function firstLook(engine: Engine, photo: Pixels) {
+async function firstLook(engine: Engine, photo: Pixels, area: number) {
   const { width, height } = photo;
   const view = new View(photo);
   const cell = Math.max(
-    Math.sqrt((width * height) / FIRST_LOOK_AREA),
-    width / 1280,
-    height / 1280,
-    1,
+    Math.sqrt((width * height) / area),
+    Math.max(width, height) / Math.sqrt(MOST_ASPECT * area),
+    FINEST_CELL,
   );
-  return { view, map: await detectText(engine, view, view.bounds, cell) };
+  return { view, area, map: await detectText(engine, view, view.bounds, cell) };
 }
 type Look = Awaited<ReturnType<typeof firstLook>>;
 
@@ -59,7 +62,7 @@ function boxAroundText(map: TextMap, level: View): Box {
 }
 
 /** Looks again, level and at a better scale, if the print is tilted, unclear, small or large. */
-async function findStrips(engine: Engine, { view, map }: Look): Promise<Survey> {
+async function findStrips(engine: Engine, { view, area, map }: Look): Promise<Survey> {
   const direction = lineDirection(map);
   const tilt = direction - Math.round(direction / QUARTER) * QUARTER;
   const strips = stripsIn(map);
@@ -72,7 +75,7 @@ async function findStrips(engine: Engine, { view, map }: Look): Promise<Survey> 
 
   const level = isLevel ? view : view.tilted(tilt);
   const box = boxAroundText(map, level);
-  const finest = Math.max(Math.sqrt(areaOf(box) / CLOSE_LOOK_AREA), map.cell / 3);
+  const finest = Math.max(Math.sqrt(areaOf(box) / Math.max(CLOSE_LOOK_AREA, area)), map.cell / 3);
   const coarsest = isLarge ? Infinity : map.cell / (isClear ? 1 : 1.5);
   const cell = Math.max(finest, Math.min(smallPrint / BEST_HEIGHT, coarsest));
   return { view: level, strips: stripsIn(await detectText(engine, level, box, cell)) };
@@ -104,17 +107,21 @@ async function isUpsideDown(engine: Engine, { view, strips }: Survey): Promise<b
 async function surveyUpright(engine: Engine, look: Look): Promise<Survey> {
   const found = await findStrips(engine, look);
   if (!(await isUpsideDown(engine, found))) return found;
-  return findStrips(engine, await firstLook(engine, turn(look.view.photo, 2)));
+  return findStrips(engine, await firstLook(engine, turn(look.view.photo, 2), look.area));
 }
 
 /**
- * The lines that run the way most of the print does, then, if asked, those that run across it.
- * The photo is turned pixel for pixel, so that it reads the same whichever way up it was taken.
+ * The lines that run the way most of the print does, then, if asked, those that run across it, and
+ * then both again from closer. The photo is turned pixel for pixel, so that it reads the same
+ * whichever way up it was taken.
  */
 export async function* surveys(engine: Engine, photo: Pixels): AsyncGenerator<Survey> {
-  const asTaken = await firstLook(engine, photo);
-  const isSideways = Math.abs(lineDirection(asTaken.map)) > QUARTER / 2;
-  if (!isSideways) yield surveyUpright(engine, asTaken);
-  yield surveyUpright(engine, await firstLook(engine, turn(photo, 1)));
-  if (isSideways) yield surveyUpright(engine, asTaken);
+  for (const area of FIRST_LOOK_AREAS) {
+    const asTaken = await firstLook(engine, photo, area);
+    const isSideways = Math.abs(lineDirection(asTaken.map)) > QUARTER / 2;
+    if (!isSideways) yield surveyUpright(engine, asTaken);
+    yield surveyUpright(engine, await firstLook(engine, turn(photo, 1), area));
+    if (isSideways) yield surveyUpright(engine, asTaken);
+    if (asTaken.map.cell === FINEST_CELL) return;
+  }
 }

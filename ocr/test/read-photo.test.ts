@@ -66,6 +66,12 @@ describe('reading', () => {
     expect(lettersOf(await read(await make()))).toBe(lettersOf(SHORT.join('\n')));
   });
 
+  test('looks closer for print too small to show at first', async () => {
+    const margins = { top: 1000, bottom: 1000, left: 900, right: 900, background: '#f4efe6' };
+    const farAway = sharp(label).resize(220).extend(margins);
+    expect(await read(farAway)).toMatch(/Glycerin[^]*Dimethicone/);
+  });
+
   test('never bends clear print towards a better-known name', async () => {
     const odd = ['Lauric Acid, Lactic Acid, Laurik Acid,', 'Laureth-47, Cetyl Alcohal, PEG-101'];
     expect(lettersOf(await read(await drawLabel(odd)))).toBe(lettersOf(odd.join('\n')));

@@ -3,9 +3,13 @@ import { ALPHABET } from '../src/alphabet';
 import { decode } from '../src/decoding';
 import { arrange } from '../src/layout';
 import { findPanel } from '../src/panel';
+import { recogniseInPieces } from '../src/pieces';
+import type { Pixels } from '../src/pixels';
+import { readRow } from '../src/rows';
 import { Spelling } from '../src/spelling';
 import { toStrips } from '../src/strips';
 import { traceLines } from '../src/tracing';
+import { View } from '../src/view';
 
 const spelling = new Spelling([
   'Glycerin',
@@ -48,6 +52,49 @@ describe('decoding', () => {
   test('a closing full stop is not taken for a comma', () => {
     expect(textOf('Glycerin', { '.': 0.9, ',': 0.1 })).toBe('Glycerin.');
   });
+});
+
+const detect = () => Promise.reject(new Error('Only lines are read here.'));
+
+test.each([32, 640, 648, 1288, 3200])(
+  'the pieces of a line %i wide join up exactly',
+  async (width) => {
+    const data = Uint8Array.from(
+      { length: 8 * width },
+      (_, at) => (((at >> 2) % width) >> 3) % 251,
+    );
+    const widths: number[] = [];
+    // Answers each stretch of eight columns with its colour in the lower row.
+    const recognise = async (piece: Pixels) => {
+      widths.push(piece.width);
+      return new Float32Array((piece.width / 8) * ALPHABET.length).map(
+        (_, at) => piece.data[4 * (piece.width + 8 * Math.floor(at / ALPHABET.length))]!,
+      );
+    };
+    const line = { data, width, height: 2 };
+    const joined = await recogniseInPieces({ detect, recognise }, line);
+    expect(Math.max(...widths)).toBeLessThan(700);
+    expect(joined).toEqual(await recognise(line));
+  },
+);
+
+test.each([
+  ['Phenoxyethanol', 'Phenoxyethanol'],
+  ['Wqzjkv Bxdfw', ''],
+])('a faint line that reads %j gives %j', async (print, text) => {
+  const columns = [...print].flatMap((letter): Record<string, number>[] => [
+    { [letter]: 0.4 },
+    { '': 1 },
+  ]);
+  const recognise = async ({ width }: Pixels) =>
+    new Float32Array((width / 8) * ALPHABET.length).map(
+      (_, at) =>
+        (columns[Math.floor(at / ALPHABET.length)] ?? { '': 1 })[ALPHABET[at % ALPHABET.length]!] ??
+        0,
+    );
+  const view = new View({ data: new Uint8Array(4 * 200 * 20), width: 200, height: 20 });
+  const strip = { left: 0, right: 200, height: 20, middle: () => 10 };
+  expect(await readRow({ detect, recognise, spelling }, view, [strip])).toBe(text);
 });
 
 test('two lines whose cores touch are still two', () => {
