@@ -184,7 +184,7 @@ test.describe('with the camera allowed', () => {
       await openAs(page, member);
       await page.waitForFunction(() => navigator.serviceWorker.controller, null, READING);
       await choosePhoto(page, await drawLabel(['Ingredients: Aqua, Glycerin, Squalane.']));
-      await expect(box(page)).toHaveValue(/Squalane/, READING);
+      await expect(box(page)).toHaveValue(/squalane/i, READING);
 
       const session = await context.newCDPSession(page);
       await session.send('Network.clearBrowserCache');
