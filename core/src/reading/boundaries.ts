@@ -40,8 +40,11 @@ export const piecesOf = (segments: Segment[], lexicon: Lexicon) =>
 export function weighSpaces(segments: Segment[], lexicon: Lexicon): Map<Word | undefined, number> {
   const odds = new Map<Word | undefined, number>();
   const pieces = piecesOf(segments, lexicon);
-  pieces.forEach(({ gap, words }, at) => {
-    if (!isSpace(gap)) return;
+  pieces.forEach(({ gap, words, marker, ingredient }, at) => {
+    const left = pieces[at - 1];
+    // Other rules settle synonyms and headings, which are a good share of all spaces.
+    if (!isSpace(gap) || marker || left?.marker || (ingredient && ingredient === left?.ingredient))
+      return;
     const clues = cluesAt(pieces, at, lexicon);
     odds.set(
       words[0],

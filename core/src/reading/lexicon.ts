@@ -34,13 +34,10 @@ function loadVocabulary({ words }: TableIndex): Map<string, WordUse> {
 
 function loadSpecies({ ingredients }: IngredientTable, index: TableIndex): Map<string, Species> {
   const byKey = new Map<string, Species>();
-  const ingredientAt = (place: number) => ingredients[place] ?? [];
+  const ingredientAt = (place: number) => ingredients[place] as Ingredient;
   index.species.forEach((row) => {
-    const name = row[0];
-    const key = name.split(' ').join('');
-    const species = { name, key, ingredients: row[1].flatMap(ingredientAt) };
-    byKey.set(key, species);
-    for (let at = 2; at < row.length; at++) byKey.set(String(row[at]), species);
+    const species = { name: row[0], key: row[2], ingredients: row[1].map(ingredientAt) };
+    for (let at = 2; at < row.length; at++) byKey.set(row[at] as string, species);
   });
   return byKey;
 }

@@ -10,42 +10,49 @@ function signatureOf(key: string): number {
   return signature;
 }
 
+function countBits(bits: number): number {
+  const pairs = bits - ((bits >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  const bytes = (fours + (fours >>> 4)) & 0x0f0f0f0f;
+  const halves = bytes + (bytes >>> 8);
+  return (halves + (halves >>> 16)) & 0x3f;
+}
+
+/** Edits between the first `i` letters of one text and the first `j` of another, from their ends. */
+function editsUpTo(a: string, b: string, i: number, j: number, allowed: number): number {
+  while (i > 0 && j > 0 && a.charCodeAt(i - 1) === b.charCodeAt(j - 1)) {
+    i--;
+    j--;
+  }
+  const surplus = i > j ? i - j : j - i;
+  if (surplus > allowed) return allowed + 1;
+  if (i === 0 || j === 0) return surplus;
+  if (allowed === 0) return 1;
+  let best = editsUpTo(a, b, i - 1, j - 1, allowed - 1);
+  if (best > 0) best = Math.min(best, editsUpTo(a, b, i - 1, j, best - 1));
+  if (best > 0) best = Math.min(best, editsUpTo(a, b, i, j - 1, best - 1));
+  const isSwap =
+    best > 0 &&
+    i > 1 &&
+    j > 1 &&
+    a.charCodeAt(i - 1) === b.charCodeAt(j - 2) &&
+    a.charCodeAt(i - 2) === b.charCodeAt(j - 1);
+  if (isSwap) best = Math.min(best, editsUpTo(a, b, i - 2, j - 2, best - 1));
+  return best + 1;
+}
+
 /** Insertions, deletions, changes and swaps of neighbours; `limit + 1` where more are needed. */
-export function countEdits(a: string, b: string, limit: number): number {
-  let aEnd = a.length;
-  let bEnd = b.length;
-  while (aEnd > 0 && bEnd > 0 && a.charCodeAt(aEnd - 1) === b.charCodeAt(bEnd - 1)) {
-    aEnd--;
-    bEnd--;
-  }
+export const countEdits = (a: string, b: string, limit: number) =>
+  editsUpTo(a, b, a.length, b.length, limit);
 
-  function from(i: number, j: number, allowed: number): number {
-    while (i < aEnd && j < bEnd && a.charCodeAt(i) === b.charCodeAt(j)) {
-      i++;
-      j++;
-    }
-    const surplus = Math.abs(aEnd - i - (bEnd - j));
-    if (i >= aEnd || j >= bEnd) return Math.min(surplus, allowed + 1);
-    if (allowed === 0 || surplus > allowed) return allowed + 1;
-    let best = from(i + 1, j + 1, allowed - 1);
-    if (best > 0) best = Math.min(best, from(i + 1, j, best - 1));
-    if (best > 0) best = Math.min(best, from(i, j + 1, best - 1));
-    const isSwap = i + 1 < aEnd && j + 1 < bEnd && a[i] === b[j + 1] && a[i + 1] === b[j];
-    if (best > 0 && isSwap) best = Math.min(best, from(i + 2, j + 2, best - 1));
-    return best + 1;
-  }
-  return from(0, 0, limit);
+interface Shelf {
+  keys: string[];
+  signatures: number[];
 }
 
-function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
-type Shelf = Map<string, { key: string; signature: number }[]>;
-
-const endsOf = (key: string) => [`${key.slice(0, 2)}<`, `>${key.slice(-2)}`];
+const startOf = (key: string) => (key.charCodeAt(0) << 8) | key.charCodeAt(1);
+const endOf = (key: string) =>
+  ~((key.charCodeAt(key.length - 2) << 8) | key.charCodeAt(key.length - 1));
 
 /**
  * Finds the keys within a few edits of a query, closest first, among those that share its first
@@ -54,37 +61,47 @@ const endsOf = (key: string) => [`${key.slice(0, 2)}<`, `>${key.slice(-2)}`];
 export function createNearbySearch(keys: readonly string[]) {
   const byLength: (string[] | undefined)[] = [];
   keys.forEach((key) => (byLength[key.length] ??= []).push(key));
-  const shelves = new Map<number, Shelf>();
+  const shelvesByLength: (Map<number, Shelf> | undefined)[] = byLength.map(() => undefined);
 
-  function shelfOf(length: number): Shelf {
-    let shelf = shelves.get(length);
-    if (shelf) return shelf;
-    shelves.set(length, (shelf = new Map()));
-    for (const key of byLength[length] ?? []) {
-      const entry = { key, signature: signatureOf(key) };
-      for (const end of endsOf(key)) addTo(shelf, end, entry);
-    }
-    return shelf;
+  function shelve(length: number): Map<number, Shelf> {
+    const shelves = new Map<number, Shelf>();
+    const add = (end: number, key: string, signature: number) => {
+      let shelf = shelves.get(end);
+      if (!shelf) shelves.set(end, (shelf = { keys: [], signatures: [] }));
+      shelf.keys.push(key);
+      shelf.signatures.push(signature);
+    };
+    byLength[length]?.forEach((key) => {
+      const signature = signatureOf(key);
+      add(startOf(key), key, signature);
+      add(endOf(key), key, signature);
+    });
+    return shelves;
   }
 
   return (query: string, limit: number): Neighbour[] => {
     const found: Neighbour[] = [];
     const signature = signatureOf(query);
-    const ends = endsOf(query);
-    for (let length = query.length - limit; length <= query.length + limit; length++) {
-      if (!byLength[length]) continue;
-      const mostFlips = 2 * limit - Math.abs(length - query.length);
-      for (const end of ends) {
-        shelfOf(length)
-          .get(end)
-          ?.forEach((entry) => {
-            let flips = entry.signature ^ signature;
-            for (let count = mostFlips; count > 0 && flips !== 0; count--) flips &= flips - 1;
-            if (flips !== 0 || found.some(({ key }) => key === entry.key)) return;
-            const edits = countEdits(query, entry.key, limit);
-            if (edits <= limit) found.push({ key: entry.key, edits });
-          });
+    const start = startOf(query);
+
+    function search(shelf: Shelf | undefined, mostFlips: number, searchedStart?: number) {
+      if (!shelf) return;
+      const { signatures } = shelf;
+      for (let at = 0; at < signatures.length; at++) {
+        if (countBits((signatures[at] ?? 0) ^ signature) > mostFlips) continue;
+        const key = shelf.keys[at] ?? '';
+        if (startOf(key) === searchedStart) continue;
+        const edits = countEdits(query, key, limit);
+        if (edits <= limit) found.push({ key, edits });
       }
+    }
+
+    for (let length = Math.max(1, query.length - limit); length <= query.length + limit; length++) {
+      if (!byLength[length]) continue;
+      const shelves = (shelvesByLength[length] ??= shelve(length));
+      const mostFlips = 2 * limit - Math.abs(length - query.length);
+      search(shelves.get(start), mostFlips);
+      search(shelves.get(endOf(query)), mostFlips, start);
     }
     return found.sort((a, b) => a.edits - b.edits || (a.key < b.key ? -1 : 1));
   };

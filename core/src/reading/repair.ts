@@ -69,7 +69,7 @@ function findFlagsWithin({ words }: Segment, lexicon: Lexicon): NamedIngredient[
   const flags: NamedIngredient[] = [];
   const all = words.flatMap((word) => [word, ...(word.aside ?? [])]);
   for (const part of [
-    ...segment(words, lexicon),
+    ...(words.length > 1 ? segment(words, lexicon) : []),
     ...(all.length > words.length ? segment(all, lexicon) : []),
   ]) {
     if (part.ingredient) flags.push(part.ingredient);

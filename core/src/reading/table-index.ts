@@ -11,8 +11,8 @@ export type WordRow = [
   afterNumber: number,
 ];
 
-/** A species' words, the ingredients made of it, and its common or former names as keys. */
-export type SpeciesRow = [name: string, ingredients: number[], ...otherKeys: string[]];
+/** A species' words, the ingredients made of it, its key, and its common or former names' keys. */
+export type SpeciesRow = [name: string, ingredients: number[], key: string, ...others: string[]];
 
 /**
  * What the reader learns from a table's names, as plain JSON. Learning takes several times as long
@@ -78,7 +78,7 @@ export function indexTable(table: IngredientTable): TableIndex {
     const key = words.join('');
     if (key.length < 3) return;
     const known = speciesByKey.get(key);
-    const row = isOwnName ? (known ?? [words.join(' '), []]) : speciesByOwner.get(owner);
+    const row = isOwnName ? (known ?? [words.join(' '), [], key]) : speciesByOwner.get(owner);
     if (!row) return;
     if (!known) speciesByKey.set(key, row);
     if (isOwnName) {
