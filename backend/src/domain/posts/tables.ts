@@ -33,6 +33,9 @@ export const posts = pgTable(
     index('posts_feed_index')
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.feedCandidate}`),
+    index('posts_latest_index')
+      .on(table.createdAt, table.id, table.userId)
+      .where(sql`${table.feedCandidate}`),
     index().on(table.productId),
   ],
 );
