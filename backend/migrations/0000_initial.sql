@@ -303,6 +303,7 @@ CREATE INDEX "follow_totals_followers_index" ON "follow_totals" USING btree ("fo
 CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
 CREATE INDEX "posts_user_id_type_created_at_id_index" ON "posts" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_feed_index" ON "posts" USING btree ("user_id","created_at","id") WHERE "posts"."feed_candidate";--> statement-breakpoint
+CREATE INDEX "posts_latest_index" ON "posts" USING btree ("created_at","id","user_id") WHERE "posts"."feed_candidate";--> statement-breakpoint
 CREATE INDEX "posts_product_id_index" ON "posts" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "products_created_by_index" ON "products" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "products_scored_with_index" ON "products" USING btree ("scored_with");--> statement-breakpoint

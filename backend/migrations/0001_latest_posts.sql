@@ -1,1 +1,0 @@
-CREATE INDEX "posts_latest_index" ON "posts" USING btree ("created_at","id","user_id") WHERE "posts"."feed_candidate";
