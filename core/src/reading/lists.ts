@@ -33,9 +33,9 @@ function itemsOf(block: Block, lexicon: Lexicon): Segment[] {
     return runs.flat().filter((segment) => isDosed(segment) || !isProse(segment, lexicon));
   const largest = Math.max(0, ...runs.map(countKnown));
   const isUnderHeading = (run: Segment[]) => block.kind !== 'plain' && run[0] === block.segments[0];
-  return runs
-    .filter((run) => countKnown(run) >= Math.min(3, largest) || isUnderHeading(run))
-    .flat();
+  const kept = runs.filter((run) => countKnown(run) >= Math.min(3, largest) || isUnderHeading(run));
+  // `flat` is many times slower.
+  return ([] as Segment[]).concat(...kept);
 }
 
 /** The rest of a list, after pack text or under a subheading, repeats next to nothing of it. */
@@ -107,15 +107,12 @@ function findLooseActives(blocks: Block[], list: FoundList): Segment[] {
   const start = startOf(list.main[0]);
   if (start === 0) return [];
   const listed = new Set(list.main.map(({ ingredient }) => ingredient));
-  return blocks
-    .flatMap(({ title, segments }) => [...title, ...segments])
-    .filter(
-      (segment) =>
-        startOf(segment) < start &&
-        segment.ingredient &&
-        isDosed(segment) &&
-        !listed.has(segment.ingredient),
-    );
+  const isLoose = (segment: Segment) =>
+    segment.ingredient &&
+    startOf(segment) < start &&
+    isDosed(segment) &&
+    !listed.has(segment.ingredient);
+  return blocks.flatMap(({ title, segments }) => title.concat(segments).filter(isLoose));
 }
 
 /** With no name recognised, items that read as a list are still shown, as not assessed. */

@@ -60,8 +60,9 @@ const ANY_PHRASE = new RegExp(KINDS.map((kind) => `(${PHRASES[kind]})`).join('|'
 
 export function findMarkers(cleaned: string): Marker[] {
   const markers: Marker[] = [];
-  for (const found of cleaned.matchAll(ANY_PHRASE)) {
-    const kind = KINDS.find((_, index) => found[index + 1] !== undefined);
+  // Not `matchAll`, which copies this large pattern at every call.
+  for (let found; (found = ANY_PHRASE.exec(cleaned));) {
+    const kind = KINDS[found.slice(1).findIndex((phrase) => phrase !== undefined)];
     if (kind) markers.push({ kind, start: found.index, end: found.index + found[0].length });
   }
   return markers;

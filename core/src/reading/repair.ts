@@ -67,10 +67,11 @@ function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexic
 /** Flagged names inside an unread item, and the flagged forms of a species that it starts with. */
 function findFlagsWithin({ words }: Segment, lexicon: Lexicon): NamedIngredient[] {
   const flags: NamedIngredient[] = [];
-  const all = words.flatMap((word) => [word, ...(word.aside ?? [])]);
+  const hasAside = words.some(({ aside }) => aside);
+  const all = hasAside ? words.flatMap((word) => [word, ...(word.aside ?? [])]) : words;
   for (const part of [
     ...(words.length > 1 ? segment(words, lexicon) : []),
-    ...(all.length > words.length ? segment(all, lexicon) : []),
+    ...(hasAside ? segment(all, lexicon) : []),
   ]) {
     if (part.ingredient) flags.push(part.ingredient);
   }
