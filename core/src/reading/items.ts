@@ -38,7 +38,7 @@ export function listItems(
       evidence: ingredient?.evidence ?? null,
       corrected: isOpen && ingredient !== null,
       chosen: choice !== undefined,
-      suggestions: segment.suggestions,
+      suggestions: segment.suggest(),
     });
   }
   return items;

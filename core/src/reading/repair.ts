@@ -10,6 +10,7 @@ import type { Word } from './words';
 import type { NamedIngredient } from './types';
 
 const MOST_SUGGESTIONS = 4;
+const MOST_WHOLE_EDITS = 2;
 const LONGEST_NAME_WORDS = 24;
 const SHORTEST_CLIPPED_NAME = 11;
 const LONGEST_SHORT_NAME = 12;
@@ -30,9 +31,9 @@ interface Rival {
   edits: number;
 }
 
-function findRivals(key: string, lexicon: Lexicon): Rival[] {
+function findRivals(key: string, lexicon: Lexicon, mostEdits = 3): Rival[] {
   const rivals: Rival[] = [];
-  for (const near of lexicon.namesNear(key, Math.min(3, editsAllowed(key.length) + 1))) {
+  for (const near of lexicon.namesNear(key, Math.min(mostEdits, editsAllowed(key.length) + 1))) {
     const ingredient = lexicon.names.get(near.key);
     if (ingredient && !rivals.some((rival) => rival.ingredient === ingredient))
       rivals.push({ ...near, ingredient });
@@ -41,18 +42,18 @@ function findRivals(key: string, lexicon: Lexicon): Rival[] {
 }
 
 /** For slips that cross the spaces, as in "Cocamid propyl Betaine", which no single word explains. */
-function repairWhole(words: Word[], key: string, [best]: Rival[], lexicon: Lexicon): Rival | null {
+function repairWhole(words: Word[], key: string, lexicon: Lexicon): Rival | null {
+  const isBroken = words.some((word) => !lexicon.vocabulary.has(word.key));
+  const [best] = isBroken || /\d\d/.test(key) ? findRivals(key, lexicon, MOST_WHOLE_EDITS) : [];
   if (!best || best.edits === 0) return null;
   if (best.key.replace(/\./g, '') === key) return best;
-  if (best.edits > Math.min(2, editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0)))
-    return null;
+  if (best.edits > editsAllowed(key.length) - (isFlagged(best.ingredient) ? 1 : 0)) return null;
   const strange = words.filter(
     (word) => !lexicon.vocabulary.has(word.key) && !best.key.includes(word.key),
   );
   const intact = words.every(
     (word) => strange.includes(word) || word.key.length < 4 || best.key.includes(word.key),
   );
-  const isBroken = strange.length > 0 || words.some((word) => !lexicon.vocabulary.has(word.key));
   const isSpacedRight =
     words.every((word) => strange.includes(word) || lexicon.vocabulary.has(word.key)) &&
     strange.length === 1 &&
@@ -89,17 +90,30 @@ function findFlagsAlike(key: string, { names, flaggedKeys, flaggedNear }: Lexico
   return [...clipped, ...misspelt].flatMap((flagged) => names.get(flagged) ?? []);
 }
 
+function shortlist(offers: NamedIngredient[]): NamedIngredient[] {
+  return offers
+    .filter((offer, index) => offers.findIndex(({ id }) => id === offer.id) === index)
+    .slice(0, MOST_SUGGESTIONS)
+    .map(named);
+}
+
+function suggestForUnread(item: Segment, key: string, lexicon: Lexicon): NamedIngredient[] {
+  const close = findRivals(key, lexicon).map((rival) => rival.ingredient);
+  const alike = close.length > 0 ? close : findFlagsAlike(key, lexicon);
+  return shortlist(findFlagsWithin(item, lexicon).concat(alike));
+}
+
 function review(item: Segment, lexicon: Lexicon): Segment {
   const key = keyOfWords(item.words);
+  const whole = item.ingredient ? null : repairWhole(item.words, key, lexicon);
+  const repair = item.ingredient ?? whole?.ingredient;
+  if (!repair) return { ...item, edits: 0, suggest: () => suggestForUnread(item, key, lexicon) };
+
   const rivals = findRivals(key, lexicon);
-  const whole = item.ingredient ? null : repairWhole(item.words, key, rivals, lexicon);
-  const repair = item.ingredient ?? whole?.ingredient ?? null;
   const edits = whole?.edits ?? item.edits;
   // A short name becomes a flag only by a clear lead: "Latric Acid" may be lactic, not lauric.
-  const lead =
-    repair && isFlagged(repair) && edits >= 1 && key.length <= LONGEST_SHORT_NAME ? 1 : 0;
+  const lead = isFlagged(repair) && edits >= 1 && key.length <= LONGEST_SHORT_NAME ? 1 : 0;
   const isCloseCall =
-    repair !== null &&
     !isUnlistedPlant(repair) &&
     rivals.some(
       (rival) =>
@@ -107,20 +121,11 @@ function review(item: Segment, lexicon: Lexicon): Segment {
         rival.edits <= edits + lead &&
         digitsOf(rival.key) === digitsOf(key),
     );
-
-  const offers = [
-    ...(repair ? [repair] : findFlagsWithin(item, lexicon)),
-    ...rivals.map((rival) => rival.ingredient),
-    ...(repair || rivals.length > 0 ? [] : findFlagsAlike(key, lexicon)),
-  ];
-  const suggestions = offers.filter(
-    (offer, index) => offers.findIndex(({ id }) => id === offer.id) === index,
-  );
   return {
     ...item,
     ingredient: isCloseCall ? null : repair,
-    edits: isCloseCall || !repair ? 0 : Math.max(edits, SLIP),
-    suggestions: suggestions.slice(0, MOST_SUGGESTIONS).map(named),
+    edits: isCloseCall ? 0 : Math.max(edits, SLIP),
+    suggest: () => shortlist([repair, ...rivals.map((rival) => rival.ingredient)]),
   };
 }
 

@@ -94,7 +94,7 @@ function widen(
     if (
       isCode(segment) &&
       segment.words.every(({ key }) => key.length < 3 || /\d/.test(key)) &&
-      segment.suggestions.length === 0
+      segment.suggest().length === 0
     )
       return false;
     if (

@@ -17,7 +17,8 @@ export interface Segment {
   ingredient: NamedIngredient | null;
   /** Above zero where the reading is a repair. */
   edits: number;
-  suggestions: NamedIngredient[];
+  /** Close names, best first. Finding them is slow, and wasted on what turns out to be pack text. */
+  suggest: () => NamedIngredient[];
 }
 
 const COST = {
@@ -30,6 +31,8 @@ const COST = {
   separatorInName: 4,
 };
 
+const suggestNothing = () => [];
+
 export function segmentOf(words: Word[], ingredient: NamedIngredient | null, edits = 0): Segment {
   const [first] = words;
   return {
@@ -38,7 +41,7 @@ export function segmentOf(words: Word[], ingredient: NamedIngredient | null, edi
     marker: first?.marker ?? null,
     ingredient,
     edits,
-    suggestions: [],
+    suggest: suggestNothing,
   };
 }
 
