@@ -222,6 +222,31 @@ test('full storage refuses a new write, and still lets the stored ones through o
   expect(await scanCount(member)).toBe(1);
 });
 
+test('a scan is shown while the records are still being stored, and outlives them', async () => {
+  const member = await server.signUp();
+  const phone = await offlinePhone(member);
+  const { disk } = phone.device;
+  const { setItem } = disk;
+  const held: (() => void)[] = [];
+  disk.setItem = async (key, text) => {
+    if (key.includes('/records')) await new Promise<void>((release) => held.push(release));
+    await setItem(key, text);
+  };
+  const syncing = reconnect(phone);
+  await expect.poll(() => held.length).toBe(1);
+
+  const { scanId } = await phone.scan('Dew Gel');
+  expect(phone.view.waitingIds).toContain(scanId);
+
+  disk.setItem = setItem;
+  held[0]!();
+  await syncing;
+  await phone.launch();
+  expect(phone.scanRecord(scanId).poreScore).toBe(70);
+  expect(phone.view.waitingCount).toBe(0);
+  expect(await scanCount(member)).toBe(1);
+});
+
 test('two tabs keep each other’s writes, and each is sent once', async () => {
   const member = await server.signUp();
   const first = await offlinePhone(member);

@@ -50,6 +50,8 @@ export class Ledger {
   private isChanged = false;
   private isClosed = false;
   private readonly turns = createTurns();
+  /** A new row waits only for a read of the rows, never for a checkpoint, which can be megabytes. */
+  private readonly rowTurns = createTurns();
 
   constructor(private readonly options: LedgerOptions) {
     const { memberId } = options;
@@ -69,13 +71,13 @@ export class Ledger {
     return this.unsaved.length;
   }
 
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.turns(() => (this.isClosed ? Promise.reject(new Error('Signed out')) : task()));
+  private inTurn<Result>(task: () => Promise<Result>, turns = this.turns): Promise<Result> {
+    return turns(() => (this.isClosed ? Promise.reject(new Error('Signed out')) : task()));
   }
 
   /** Catches up with storage, which another tab may have changed. */
   load(): Promise<void> {
-    return this.inTurn(() => this.read());
+    return this.inTurn(() => this.rowTurns(() => this.read()));
   }
 
   private async read(): Promise<void> {
@@ -115,7 +117,7 @@ export class Ledger {
       const entry = { ...draft, id, createdAt: new Date().toISOString() };
       await this.options.storage.set(this.keys.entry + id, entry);
       this.entries = [...this.entries, entry];
-    });
+    }, this.rowTurns);
   }
 
   replace(entry: Entry): Promise<void> {
@@ -171,7 +173,7 @@ export class Ledger {
   erase({ isAccountDeleted }: { isAccountDeleted: boolean }): Promise<void> {
     const { storage, bulkStorage } = this.options;
     return this.turns(async () => {
-      await this.read();
+      await this.rowTurns(() => this.read());
       const unsent = this.waiting.filter(costsAScan).map((entry) => entry.createdAt);
       const counted = [...this.abandonedScans, ...unsent].filter(
         (time) => !isAccountDeleted && Date.parse(time) + WINDOW_MS > Date.now(),
