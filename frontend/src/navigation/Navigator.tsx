@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useContext, useMemo, useState, type ComponentType } from 'react';
+import { memo, useContext, useMemo, useState, type ComponentType } from 'react';
 import { SchemeContext, usePalette } from '@/theme';
 import { takeLaunchPath } from './launchLink';
 import { navigationRef } from './navigationRef';
@@ -32,7 +32,7 @@ interface NavigatorProps {
   followsLaunchLink?: boolean;
 }
 
-export function Navigator(props: NavigatorProps) {
+export const Navigator = memo(function Navigator(props: NavigatorProps) {
   const { routes, home, nestedPaths } = props;
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
@@ -77,4 +77,4 @@ export function Navigator(props: NavigatorProps) {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

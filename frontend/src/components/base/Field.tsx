@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { startTransition, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, radii, sizes, spacing, themedStyles, usePalette, type GlyphName } from '@/theme';
@@ -51,7 +51,8 @@ export function Field(props: FieldProps) {
             onFocus?.(event);
           }}
           onBlur={(event) => {
-            setFocused(false);
+            // Pressing a button causes the blur, and what the button does is drawn first.
+            startTransition(() => setFocused(false));
             onBlur?.(event);
           }}
           {...rest}

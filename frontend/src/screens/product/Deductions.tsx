@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LabelResult } from '@porescore/core/reading';
 import { listDeductions } from '@porescore/core/score';
@@ -12,7 +13,10 @@ interface DeductionsProps {
   onOpen: (place: Place) => void;
 }
 
-export function Deductions({ reading: { ingredients, poreScore }, onOpen }: DeductionsProps) {
+export const Deductions = memo(function Deductions({
+  reading: { ingredients, poreScore },
+  onOpen,
+}: DeductionsProps) {
   const deductions = listDeductions(ingredients);
   if (deductions.length === 0) return null;
   const isScored = poreScore !== null;
@@ -61,7 +65,7 @@ export function Deductions({ reading: { ingredients, poreScore }, onOpen }: Dedu
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

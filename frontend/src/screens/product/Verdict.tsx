@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LabelResult } from '@porescore/core/reading';
 import { countFlags } from '@porescore/core/score';
@@ -15,7 +16,7 @@ function summarise({ noScoreReason }: LabelResult, flagCount: number): string {
   return `${countOf(flagCount, 'ingredient')} on this list may clog pores.`;
 }
 
-export function Verdict({ reading }: { reading: LabelResult }) {
+export const Verdict = memo(function Verdict({ reading }: { reading: LabelResult }) {
   const { poreScore, band } = reading;
   const flagCount = countFlags(reading.ingredients);
   return (
@@ -46,7 +47,7 @@ export function Verdict({ reading }: { reading: LabelResult }) {
       </Column>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: spacing.xl },
