@@ -32,48 +32,66 @@ function wordsOfPlant(words: Word[], from: number): Word[] {
 }
 
 /** Lists the names that start at a word, by walking the table's keys one word at a time. */
-export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
-  const guesses = new Map<string, Neighbour[]>();
-  let found: Candidate[] = [];
-  let from = 0;
-  let mayGuess = false;
+export class CandidateFinder {
+  private readonly guesses = new Map<string, Neighbour[]>();
+  private found: Candidate[] = [];
+  private from = 0;
+  private mayGuess = false;
 
-  function guessesFor(key: string): Neighbour[] {
-    let known = guesses.get(key);
-    if (!known) guesses.set(key, (known = guessWord(key, lexicon)));
+  constructor(
+    private readonly words: Word[],
+    private readonly lexicon: Lexicon,
+  ) {}
+
+  startingAt(from: number, mayGuess: boolean): Candidate[] {
+    this.found = [];
+    this.from = from;
+    this.mayGuess = mayGuess;
+    this.walk('', from, 0, 0);
+    const colour = mayGuess ? readColour(this.words, from, this.lexicon) : null;
+    if (colour)
+      this.offer(colour.to, colour.ingredient, colour.isRepaired ? SLIP : 0, DOUBT.rebuilt);
+    return this.found;
+  }
+
+  private guessesFor(key: string): Neighbour[] {
+    let known = this.guesses.get(key);
+    if (!known) this.guesses.set(key, (known = guessWord(key, this.lexicon)));
     return known;
   }
 
-  function isQualifier(at: number): boolean {
-    const key = words[at]?.key ?? '';
-    return QUALIFIERS.has(key) && !isDyeFamily(key, words[at + 1]?.key);
+  private isQualifier(at: number): boolean {
+    const key = this.words[at]?.key ?? '';
+    return QUALIFIERS.has(key) && !isDyeFamily(key, this.words[at + 1]?.key);
   }
 
-  function offer(to: number, ingredient: NamedIngredient, edits: number, doubt: number) {
-    found.push({ to, ingredient, edits, doubt });
+  private offer(to: number, ingredient: NamedIngredient, edits: number, doubt: number) {
+    this.found.push({ to, ingredient, edits, doubt });
     if (
-      isQualifier(to) &&
-      (words[to]?.gap ?? Gap.Slash) < Gap.Slash &&
-      to - from < MOST_NAME_WORDS
+      this.isQualifier(to) &&
+      (this.words[to]?.gap ?? Gap.Slash) < Gap.Slash &&
+      to - this.from < MOST_NAME_WORDS
     ) {
-      offer(to + 1, ingredient, edits, doubt + 2 * DOUBT.qualifier);
+      this.offer(to + 1, ingredient, edits, doubt + 2 * DOUBT.qualifier);
     }
   }
 
-  const asPlantWord = (key: string) =>
-    isPlantWord(key) ? key : (guessesFor(key).find((guess) => isPlantWord(guess.key))?.key ?? key);
+  private asPlantWord(key: string): string {
+    if (isPlantWord(key)) return key;
+    return this.guessesFor(key).find((guess) => isPlantWord(guess.key))?.key ?? key;
+  }
 
   /** Names made of a species that ends at `at`, the words in its brackets, and those that follow. */
-  function offerPlants(
+  private offerPlants(
     species: Species,
     bracketed: Word[],
     at: number,
     edits: number,
     doubt: number,
   ) {
-    const printed = [...bracketed, ...wordsOfPlant(words, at)].map(({ key }) => key);
-    const spelt = printed.map(asPlantWord);
-    const readings = readPlant(species, spelt, bracketed.length, lexicon);
+    const printed = [...bracketed, ...wordsOfPlant(this.words, at)].map(({ key }) => key);
+    const spelt = printed.map((key) => this.asPlantWord(key));
+    const readings = readPlant(species, spelt, bracketed.length, this.lexicon);
     for (const { length, ingredient, isCompleted } of readings) {
       const taken = length - bracketed.length;
       const isUnlisted = isUnlistedPlant(ingredient);
@@ -81,63 +99,59 @@ export function createCandidateFinder(words: Word[], lexicon: Lexicon) {
       if (taken < 0 || (isUnlisted && bracketed.length > 0 && taken > 0)) continue;
       const slips = spelt.filter((key, index) => index < length && key !== printed[index]).length;
       const ownDoubt = isUnlisted ? DOUBT.unlisted : DOUBT.rebuilt * (bracketed.length > 0 ? 2 : 1);
-      offer(at + taken, ingredient, edits + slips + Number(isCompleted), doubt + ownDoubt);
+      this.offer(at + taken, ingredient, edits + slips + Number(isCompleted), doubt + ownDoubt);
     }
   }
 
-  function offerSpecies(key: string, at: number, edits: number, doubt: number) {
-    const species = lexicon.species.get(key);
+  private offerSpecies(key: string, at: number, edits: number, doubt: number) {
+    const species = this.lexicon.species.get(key);
     if (!species) return;
-    const aside = words[at - 1]?.aside;
-    offerPlants(species, [], at, edits, doubt);
-    if (aside) offerPlants(species, aside, at, edits, doubt);
-    const isLatin = at - from > 1 && key.slice(0, 3) === species.key.slice(0, 3);
+    const aside = this.words[at - 1]?.aside;
+    this.offerPlants(species, [], at, edits, doubt);
+    if (aside) this.offerPlants(species, aside, at, edits, doubt);
+    const isLatin = at - this.from > 1 && key.slice(0, 3) === species.key.slice(0, 3);
     const bare = isLatin ? readBareSpecies(species) : null;
-    if (bare) offer(at, bare, edits, doubt + DOUBT.bareSpecies);
+    if (bare) this.offer(at, bare, edits, doubt + DOUBT.bareSpecies);
   }
 
-  function arrive(key: string, at: number, edits: number, doubt: number) {
-    if (!lexicon.startsName(key)) return;
+  private arrive(key: string, at: number, edits: number, doubt: number) {
+    if (!this.lexicon.startsName(key)) return;
     if (edits < 1 || edits <= editsAllowed(key.length)) {
-      const ingredient = lexicon.names.get(key);
-      if (ingredient) offer(at, ingredient, edits, doubt);
-      if (mayGuess) offerSpecies(key, at, edits, doubt);
+      const ingredient = this.lexicon.names.get(key);
+      if (ingredient) this.offer(at, ingredient, edits, doubt);
+      if (this.mayGuess) this.offerSpecies(key, at, edits, doubt);
     }
-    walk(key, at, edits, doubt);
+    this.walk(key, at, edits, doubt);
   }
 
-  function take(key: string, word: Word, at: number, edits: number, doubt: number) {
-    arrive(key, at + 1, edits, doubt);
+  private take(key: string, word: Word, at: number, edits: number, doubt: number) {
+    this.arrive(key, at + 1, edits, doubt);
     if (word.aside) {
       const withAside = word.aside.reduce((longer, inner) => extendKey(longer, inner.key), key);
-      arrive(withAside, at + 1, edits, doubt + DOUBT.bracketRead);
+      this.arrive(withAside, at + 1, edits, doubt + DOUBT.bracketRead);
     }
   }
 
-  function walk(key: string, at: number, edits: number, doubt: number) {
-    const word = words[at];
-    if (!word || word.marker || at - from >= MOST_NAME_WORDS) return;
-    if (at > from && (word.gap === Gap.Colon || (word.gap >= Gap.Stop && word.key === 'water')))
+  private walk(key: string, at: number, edits: number, doubt: number) {
+    const word = this.words[at];
+    if (!word || word.marker || at - this.from >= MOST_NAME_WORDS) return;
+    if (
+      at > this.from &&
+      (word.gap === Gap.Colon || (word.gap >= Gap.Stop && word.key === 'water'))
+    )
       return;
-    take(extendKey(key, word.key), word, at, edits, doubt);
-    if (!mayGuess) return;
-    if (isQualifier(at) && (at === from || word.gap < Gap.And))
-      walk(key, at + 1, edits, doubt + DOUBT.qualifier);
-    if (isDigit(word.key.charCodeAt(word.key.length - 1)) || (at > from && word.gap > Gap.Line))
+    this.take(extendKey(key, word.key), word, at, edits, doubt);
+    if (!this.mayGuess) return;
+    if (this.isQualifier(at) && (at === this.from || word.gap < Gap.And))
+      this.walk(key, at + 1, edits, doubt + DOUBT.qualifier);
+    if (
+      isDigit(word.key.charCodeAt(word.key.length - 1)) ||
+      (at > this.from && word.gap > Gap.Line)
+    )
       return;
-    for (const guess of guessesFor(word.key)) {
+    for (const guess of this.guessesFor(word.key)) {
       const total = edits + guess.edits;
-      if (total <= editsAllowed(Infinity)) take(key + guess.key, word, at, total, doubt);
+      if (total <= editsAllowed(Infinity)) this.take(key + guess.key, word, at, total, doubt);
     }
   }
-
-  return (start: number, withGuesses: boolean): Candidate[] => {
-    found = [];
-    from = start;
-    mayGuess = withGuesses;
-    walk('', from, 0, 0);
-    const colour = withGuesses ? readColour(words, from, lexicon) : null;
-    if (colour) offer(colour.to, colour.ingredient, colour.isRepaired ? SLIP : 0, DOUBT.rebuilt);
-    return found;
-  };
 }

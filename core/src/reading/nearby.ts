@@ -10,6 +10,13 @@ function signatureOf(key: string): number {
   return signature;
 }
 
+/** One bit a letter, set where it occurs at all. An edit loses one and gains one at most. */
+function lettersOf(key: string): number {
+  let letters = 0;
+  for (let index = 0; index < key.length; index++) letters |= 1 << key.charCodeAt(index);
+  return letters;
+}
+
 function countBits(bits: number): number {
   const pairs = bits - ((bits >>> 1) & 0x55555555);
   const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
@@ -48,6 +55,7 @@ export const countEdits = (a: string, b: string, limit: number) =>
 interface Shelf {
   keys: string[];
   signatures: number[];
+  letters: number[];
 }
 
 const startOf = (key: string) => (key.charCodeAt(0) << 8) | key.charCodeAt(1);
@@ -65,16 +73,18 @@ export function createNearbySearch(keys: readonly string[]) {
 
   function shelve(length: number): Map<number, Shelf> {
     const shelves = new Map<number, Shelf>();
-    const add = (end: number, key: string, signature: number) => {
+    const add = (end: number, key: string, signature: number, letters: number) => {
       let shelf = shelves.get(end);
-      if (!shelf) shelves.set(end, (shelf = { keys: [], signatures: [] }));
+      if (!shelf) shelves.set(end, (shelf = { keys: [], signatures: [], letters: [] }));
       shelf.keys.push(key);
       shelf.signatures.push(signature);
+      shelf.letters.push(letters);
     };
     byLength[length]?.forEach((key) => {
       const signature = signatureOf(key);
-      add(startOf(key), key, signature);
-      add(endOf(key), key, signature);
+      const letters = lettersOf(key);
+      add(startOf(key), key, signature, letters);
+      add(endOf(key), key, signature, letters);
     });
     return shelves;
   }
@@ -82,26 +92,30 @@ export function createNearbySearch(keys: readonly string[]) {
   return (query: string, limit: number): Neighbour[] => {
     const found: Neighbour[] = [];
     const signature = signatureOf(query);
+    const letters = lettersOf(query);
     const start = startOf(query);
-
-    function search(shelf: Shelf | undefined, mostFlips: number, searchedStart?: number) {
-      if (!shelf) return;
-      const { signatures } = shelf;
-      for (let at = 0; at < signatures.length; at++) {
-        if (countBits((signatures[at] ?? 0) ^ signature) > mostFlips) continue;
-        const key = shelf.keys[at] ?? '';
-        if (startOf(key) === searchedStart) continue;
-        const edits = countEdits(query, key, limit);
-        if (edits <= limit) found.push({ key, edits });
-      }
-    }
-
+    const ends = [start, endOf(query)];
     for (let length = Math.max(1, query.length - limit); length <= query.length + limit; length++) {
       if (!byLength[length]) continue;
       const shelves = (shelvesByLength[length] ??= shelve(length));
       const mostFlips = 2 * limit - Math.abs(length - query.length);
-      search(shelves.get(start), mostFlips);
-      search(shelves.get(endOf(query)), mostFlips, start);
+      const mostLost = limit - Math.max(0, length - query.length);
+      const mostGained = limit - Math.max(0, query.length - length);
+      for (const end of ends) {
+        const shelf = shelves.get(end);
+        if (!shelf) continue;
+        const { signatures } = shelf;
+        for (let at = 0; at < signatures.length; at++) {
+          if (countBits((signatures[at] ?? 0) ^ signature) > mostFlips) continue;
+          const own = shelf.letters[at] ?? 0;
+          if (countBits(letters & ~own) > mostLost || countBits(own & ~letters) > mostGained)
+            continue;
+          const key = shelf.keys[at] ?? '';
+          if (end !== start && startOf(key) === start) continue;
+          const edits = countEdits(query, key, limit);
+          if (edits <= limit) found.push({ key, edits });
+        }
+      }
     }
     return found.sort((a, b) => a.edits - b.edits || (a.key < b.key ? -1 : 1));
   };

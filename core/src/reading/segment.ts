@@ -1,5 +1,5 @@
 import { isFlagged } from '../score';
-import { createCandidateFinder, MOST_NAME_WORDS, type Candidate } from './candidates';
+import { CandidateFinder, MOST_NAME_WORDS, type Candidate } from './candidates';
 import { extendKey } from './clean';
 
 import type { Lexicon } from './lexicon';
@@ -133,7 +133,7 @@ function stepOver(words: Word[], from: number, name: Candidate, costBefore: numb
 /** Chooses the cheapest way to cover the words with names; what is left over is unknown. */
 export function segment(words: Word[], lexicon: Lexicon): Segment[] {
   const exactItems = findExactItems(words, lexicon);
-  const candidatesAt = createCandidateFinder(words, lexicon);
+  const candidates = new CandidateFinder(words, lexicon);
   const steps = new Array<Step | undefined>(words.length + 1).fill(undefined);
   const reach = (to: number, step: Step) => {
     if (step.cost < (steps[to]?.cost ?? Infinity)) steps[to] = step;
@@ -147,10 +147,10 @@ export function segment(words: Word[], lexicon: Lexicon): Segment[] {
     const exact = exactItems.get(from);
     let names: Candidate[];
     if (!exact) {
-      names = candidatesAt(from, true);
+      names = candidates.startingAt(from, true);
       reach(from + 1, { from, name: null, cost: cost + COST.unknownWord });
     } else if (exactItems.has(exact.to)) names = [exact];
-    else names = [exact, ...candidatesAt(from, false).filter(({ to }) => to > exact.to)];
+    else names = [exact, ...candidates.startingAt(from, false).filter(({ to }) => to > exact.to)];
     for (const name of names) reach(name.to, stepOver(words, from, name, cost));
   });
 
