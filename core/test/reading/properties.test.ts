@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bundledIndex, bundledTable } from '../../src/bundled';
 import { createLabelReader, MAX_LABEL_LENGTH } from '../../src/reading';
-import { countEdits } from '../../src/reading/nearby';
+import { countEdits, createNearbySearch } from '../../src/reading/nearby';
 import { reader } from './support';
 
 const RUNS = { seed: 7, numRuns: 400 };
@@ -169,6 +169,21 @@ test('edits are counted as the textbook counts them', () => {
       fc.nat(3),
       (a, b, limit) => countEdits(a, b, limit) === Math.min(limit + 1, textbook(a, b)),
     ),
+    RUNS,
+  );
+});
+
+test('the search for close keys skips none that shares an end with the query', () => {
+  const key = fc.string({ unit: fc.constantFrom(...'abcdeq1'), minLength: 2, maxLength: 7 });
+  const keys = fc.uniqueArray(key, { minLength: 50, maxLength: 100 });
+  fc.assert(
+    fc.property(keys, key, fc.nat(4), (known, query, limit) => {
+      const close = known
+        .filter((each) => each.startsWith(query.slice(0, 2)) || each.endsWith(query.slice(-2)))
+        .filter((each) => countEdits(query, each, limit) <= limit);
+      const found = createNearbySearch(known)(query, limit).map((each) => each.key);
+      expect(found.sort()).toEqual(close.sort());
+    }),
     RUNS,
   );
 });
