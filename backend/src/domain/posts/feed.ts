@@ -8,7 +8,9 @@ import { posts } from './tables';
 import { describePost, selectPosts } from './views';
 
 const MANY_FOLLOWS = sql.raw('400');
-const MOST_SIFTED = sql.raw('6000');
+const following = sql`(select following from ${followTotals} where user_id = ${VIEWER.id})`;
+/** Sifting gives up once it has cost about as much as asking each author would. */
+const mostSifted = sql`25 * ${following}`;
 
 function newestOf(author: SQL, limit: SQL): SQL {
   return sql`lateral (select id, created_at from ${posts}
@@ -28,9 +30,9 @@ const byAuthor = sql`select newest.id
 const bySifting = sql`select id
   from (
     select id, user_id, created_at from ${posts}
-    where feed_candidate and ${newestBefore(posts, MOST_SIFTED)}
+    where feed_candidate and ${newestBefore(posts, mostSifted)}
   ) latest
-  where (select following from ${followTotals} where user_id = ${VIEWER.id}) >= ${MANY_FOLLOWS}
+  where ${following} >= ${MANY_FOLLOWS}
     and (user_id in (select followee_id from ${follows} where follower_id = ${VIEWER.id})) is true
   order by created_at desc, id desc limit ${BATCH}`;
 
